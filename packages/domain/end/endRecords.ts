@@ -1,0 +1,37 @@
+import { GameCommandError } from "../game/gameCommandError";
+import { getCurrentHammer } from "../game/gameProgress";
+import type { GameRecords } from "../game/gameRecords";
+import { readGame } from "../game/readGame";
+import { type CommandContext, createRecordHeader } from "../record/recordVersion";
+import { formatTimestamp } from "../time/timestamp";
+import type { EndRecord } from "./endRecord";
+
+/** Creates the unscored end that follows the game's last one. Numbers of deleted ends are not reused. */
+export function createNextEnd(records: GameRecords, context: CommandContext): EndRecord {
+  return {
+    ...createRecordHeader(context.createId(), null, context),
+    recordType: "end",
+    gameId: records.game.id,
+    number: Math.max(0, ...records.ends.map((end) => end.number)) + 1,
+    scorer: null,
+    points: 0,
+    hammer: getCurrentHammer(readGame(records)),
+    startedAt: formatTimestamp(context.now),
+    closedAt: null,
+  };
+}
+
+export function getEndRecord(records: GameRecords, endId: string): EndRecord {
+  const record = records.ends.find((end) => end.id === endId && !end.deleted);
+  if (!record) {
+    throw new GameCommandError("endNotFound", `game ${records.game.id} has no end ${endId}`);
+  }
+  return record;
+}
+
+/** Returns every record that is displayed as the end `endId`, or none if that end is deleted. */
+export function findEndGroup(records: GameRecords, endId: string): EndRecord[] {
+  const ends = records.ends.filter((end) => !end.deleted);
+  const number = ends.find((end) => end.id === endId)?.number;
+  return ends.filter((end) => end.number === number);
+}

@@ -1,0 +1,26 @@
+import type { League } from "../league/leagueRecord";
+import { findSeasonByDate } from "../season/seasonDates";
+import type { Season } from "../season/seasonRecord";
+import { getLocalDate } from "../time/timestamp";
+import type { GameDetails } from "./gameDetailsRecord";
+
+/** The seasons and leagues that are not deleted. */
+export type SeasonsAndLeagues = { seasons: Season[]; leagues: League[] };
+
+export type GameReferences = Pick<GameDetails, "seasonId" | "leagueId">;
+
+/**
+ * Returns the season and league that a game belongs to. `saved` is null for a game whose details
+ * were never saved, which belongs to the season that contains its local start date.
+ */
+export function resolveGameReferences(
+  startedAt: string,
+  saved: GameReferences | null,
+  { seasons, leagues }: SeasonsAndLeagues,
+): GameReferences {
+  const season = saved
+    ? seasons.find(({ id }) => id === saved.seasonId)
+    : findSeasonByDate(seasons, getLocalDate(startedAt));
+  const league = leagues.find(({ id }) => id === saved?.leagueId);
+  return { seasonId: season?.id ?? null, leagueId: league?.id ?? null };
+}

@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+import { dateSchema, makeOptional, recordHeaderSchema, textSchema } from "../record/fieldSchemas";
+
+export const seasonRecordSchema = recordHeaderSchema
+  .extend({
+    recordType: z.literal("season"),
+    name: textSchema,
+    startDate: makeOptional(dateSchema),
+    endDate: makeOptional(dateSchema),
+  })
+  .refine((season) => season.deleted || season.name !== null, {
+    path: ["name"],
+    message: "name must not be empty unless deleted is true",
+  })
+  .refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
+    path: ["endDate"],
+    message: "endDate must not be before startDate",
+  });
+
+export type SeasonRecord = z.infer<typeof seasonRecordSchema>;
+
+export type SeasonInput = { name: string; startDate: string | null; endDate: string | null };
+
+export type Season = SeasonInput & { id: string };

@@ -1,0 +1,14 @@
+import dayjs from "dayjs";
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+/** Formats `time` (epoch milliseconds) as a record timestamp. Timestamps sort as plain strings. */
+export function formatTimestamp(time: number): string {
+  return new Date(time).toISOString();
+}
+
+/** Returns the `YYYY-MM-DD` date of `instant` in the device's time zone. */
+export function getLocalDate(instant: string | number): string {
+  return dayjs(instant).format("YYYY-MM-DD");
+}
