@@ -8,7 +8,7 @@ install_kotlin() {
   if [ ! -x "$KOTLIN_DIRECTORY/bin/kotlinc" ] || [ ! -x "$KOTLIN_DIRECTORY/bin/ktlint" ]; then
     rm -rf "$KOTLIN_DIRECTORY"
     micromamba create --yes --quiet --prefix "$KOTLIN_DIRECTORY" \
-      --override-channels --channel conda-forge kotlin=2.3 ktlint=1.8
+      --override-channels --channel conda-forge kotlin=2.3 ktlint=1.8 openjdk=21
   fi
   if [ ! -f /usr/share/java/gson.jar ] || [ ! -f /usr/share/java/junit-platform-console.jar ]; then
     apt-get update -qq
