@@ -1,4 +1,4 @@
-import { getEndPoints, getNextHammer } from "../end/endScore";
+import { getEndPoints } from "../end/endScore";
 import { type End, readEnds } from "../end/readEnds";
 import { EMPTY_GAME_DETAILS, type GameDetails } from "../gameDetails/gameDetailsRecord";
 import type { ShotRecord } from "../shot/shotRecord";
@@ -32,11 +32,12 @@ function deriveStatus(game: GameRecord, ends: End[]): GameStatus {
 
 function findLastActivity(game: GameRecord, ends: End[], shots: ShotRecord[]): string {
   const timestamps = [
+    game.startedAt,
     ...ends.map((end) => end.startedAt),
     ...ends.map((end) => end.closedAt ?? end.startedAt),
     ...shots.map((shot) => shot.loggedAt),
   ];
-  return timestamps.reduce((latest, next) => (next > latest ? next : latest), game.startedAt);
+  return timestamps.sort().at(-1) ?? game.startedAt;
 }
 
 function sumPoints(ends: End[], side: Side): number {
