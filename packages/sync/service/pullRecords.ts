@@ -1,0 +1,37 @@
+import { hasCloudErrorCode } from "../cloud/cloudError";
+import type { Cursor } from "../cloud/cloudStore";
+import type { AccountBoundStore } from "./accountBoundStore";
+import { parsePayloads } from "./parsePayloads";
+import type { PulledPage, SyncRepository } from "./syncRepository";
+
+/** Stores every page after the saved cursor. `onProgress` is called between pages. */
+export async function pullRecords(
+  store: AccountBoundStore,
+  repository: SyncRepository,
+  onProgress: (downloadedCount: number) => void,
+): Promise<void> {
+  let cursor = await repository.getCursor();
+  let downloadedCount = 0;
+  while (true) {
+    const page = await fetchPage(store, cursor);
+    await repository.savePage(page);
+    if (!page.hasMore) return;
+
+    cursor = page.cursor;
+    downloadedCount += page.records.length;
+    onProgress(downloadedCount);
+  }
+}
+
+async function fetchPage(
+  store: AccountBoundStore,
+  sinceCursor: Cursor | null,
+): Promise<PulledPage> {
+  try {
+    const { payloads, cursor, hasMore } = await store.listRecords(sinceCursor);
+    return { ...(await parsePayloads(payloads)), sinceCursor, cursor, hasMore };
+  } catch (error) {
+    if (sinceCursor === null || !hasCloudErrorCode(error, "cursorExpired")) throw error;
+    return fetchPage(store, null);
+  }
+}
