@@ -1,0 +1,20 @@
+import { useTranslation } from "@shotstone/i18n";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+
+type ErrorStateProps = { title?: string; message?: string; onRetry: () => void };
+
+export function ErrorState({ title, message, onRetry }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      title={title ?? t("errors.loadTitle")}
+      message={message ?? t("errors.loadMessage")}
+    >
+      <Button label={t("actions.retry")} onPress={onRetry} />
+    </EmptyState>
+  );
+}

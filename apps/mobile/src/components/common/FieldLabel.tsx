@@ -1,0 +1,9 @@
+import { Text } from "./Text";
+
+export function FieldLabel({ label }: { label: string }) {
+  return (
+    <Text variant="secondary" weight="medium" className="px-1">
+      {label}
+    </Text>
+  );
+}

@@ -1,0 +1,55 @@
+import { useContext } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+
+import {
+  type ColorName,
+  FONT_FAMILIES,
+  FontScaleLimit,
+  type FontWeight,
+  TEXT_VARIANTS,
+  useThemeColors,
+} from "../../theme";
+
+const LARGE_TEXT_MIN_SIZE = 28;
+const LARGE_TEXT_SCALE_LIMIT = 1.3;
+
+type TextProps = NativeTextProps & {
+  variant?: keyof typeof TEXT_VARIANTS;
+  /** Overrides the variant's weight. */
+  weight?: FontWeight;
+  /** Overrides the variant's font size. */
+  size?: number;
+  /** Defaults to `textSecondary` for the secondary and caption variants, otherwise to `text`. */
+  color?: ColorName;
+};
+
+export function Text({
+  variant = "body",
+  weight = TEXT_VARIANTS[variant].weight,
+  size = TEXT_VARIANTS[variant].size,
+  color = variant === "secondary" || variant === "caption" ? "textSecondary" : "text",
+  style,
+  ...textProps
+}: TextProps) {
+  const colors = useThemeColors();
+  const scaleLimit = useContext(FontScaleLimit);
+  const isLarge = size >= LARGE_TEXT_MIN_SIZE;
+
+  return (
+    <NativeText
+      allowFontScaling={scaleLimit > 1}
+      maxFontSizeMultiplier={isLarge ? Math.min(scaleLimit, LARGE_TEXT_SCALE_LIMIT) : scaleLimit}
+      {...textProps}
+      style={[
+        {
+          color: colors[color],
+          fontFamily: FONT_FAMILIES[weight],
+          fontSize: size,
+          fontVariant: ["tabular-nums"],
+          lineHeight: Math.round(size * (isLarge ? 1.15 : 1.3)),
+        },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { useTranslation } from "@shotstone/i18n";
+import { type Ref, useContext } from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
+
+import { FONT_FAMILIES, FontScaleLimit, TEXT_VARIANTS, useThemeColors } from "../../theme";
+import { FieldLabel } from "./FieldLabel";
+import { Text } from "./Text";
+
+/** The fraction of `lengthLimit` from which the remaining count is shown. */
+const COUNTER_THRESHOLD = 0.75;
+
+function LengthCounter({ length, lengthLimit }: { length: number; lengthLimit: number }) {
+  const { t } = useTranslation();
+  const isOverLimit = length > lengthLimit;
+
+  if (length < lengthLimit * COUNTER_THRESHOLD) return null;
+  return (
+    <Text variant="caption" color={isOverLimit ? "danger" : "textSecondary"} className="px-1">
+      {t(isOverLimit ? "form.excess" : "form.remaining", { count: Math.abs(lengthLimit - length) })}
+    </Text>
+  );
+}
+
+type TextFieldProps = Omit<TextInputProps, "maxLength" | "style" | "className"> & {
+  label: string;
+  value: string;
+  error?: string;
+  /** Drives the counter only. The form's schema rejects longer text, so a paste is never cut. */
+  lengthLimit?: number;
+  ref?: Ref<TextInput>;
+};
+
+export function TextField({ label, error, lengthLimit, ...inputProps }: TextFieldProps) {
+  const colors = useThemeColors();
+  const scaleLimit = useContext(FontScaleLimit);
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-between">
+        <FieldLabel label={label} />
+        {lengthLimit !== undefined && (
+          <LengthCounter length={inputProps.value.trim().length} lengthLimit={lengthLimit} />
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        accessibilityHint={error}
+        maxFontSizeMultiplier={scaleLimit}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        textAlignVertical={inputProps.multiline ? "top" : "center"}
+        {...inputProps}
+        className={`rounded-button border bg-surface px-4 py-3 ${inputProps.multiline ? "max-h-56 min-h-28" : "min-h-12"} ${error ? "border-danger" : "border-border focus:border-text"}`}
+        style={{
+          color: colors.text,
+          fontFamily: FONT_FAMILIES.regular,
+          fontSize: TEXT_VARIANTS.body.size,
+        }}
+      />
+      {Boolean(error) && (
+        <Text role="alert" variant="secondary" color="danger" className="px-1">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from "@react-navigation/native-stack";
+import type { ReactNode } from "react";
+
+import { Toast } from "../components/common";
+import { FONT_FAMILIES, TEXT_VARIANTS } from "../theme";
+import type { StackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  // Each screen sets its translated title through StackHeader.
+  title: "",
+  headerBackButtonDisplayMode: "minimal",
+  headerShadowVisible: false,
+  headerTitleAlign: "center",
+  headerTitleStyle: { fontFamily: FONT_FAMILIES.semibold, fontSize: TEXT_VARIANTS.heading.size },
+};
+
+function ScreenLayout({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <>
+      {children}
+      {isFocused && <Toast />}
+    </>
+  );
+}
+
+export function StackNavigator() {
+  return (
+    <Stack.Navigator
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Group screenOptions={{ presentation: "modal", headerBackVisible: false }}>
+        {null}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

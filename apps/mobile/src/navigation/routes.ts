@@ -1,0 +1,49 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+type CardFilter = {
+  seasonId: string | null;
+  leagueId: string | null;
+  gameFormat: "fours" | "doubles" | null;
+};
+
+export type TabParamList = {
+  Tonight: undefined;
+  Games: undefined;
+  Card: { seasonId?: string; leagueId?: string } | undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Recap: { gameId: string };
+  GameDetails: { gameId: string };
+  EditGame: { gameId: string };
+  AddPastGame: undefined;
+  StartGame: undefined;
+  KeepScore: undefined;
+  Share: { gameId: string } | { cardFilter: CardFilter };
+  Seasons: undefined;
+  SeasonForm: { seasonId?: string } | undefined;
+  LeagueForm: { leagueId?: string } | undefined;
+  Profile: undefined;
+  About: undefined;
+  Restore: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  NativeStackScreenProps<StackParamList>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}
