@@ -1,6 +1,8 @@
 export { CloudError, type CloudErrorCode } from "./cloud/cloudError";
 export type { CloudStatus, CloudStore, Cursor, PayloadPage } from "./cloud/cloudStore";
 export { isOversizedPayload } from "./cloud/payloadSize";
+export type { DriveAuthorization } from "./drive/driveClient";
+export { createDriveStore } from "./drive/driveStore";
 export { createSyncService } from "./service/createSyncService";
 export { parsePayloads } from "./service/parsePayloads";
 export type { PulledPage, QueueEntry, SyncCounts, SyncRepository } from "./service/syncRepository";
