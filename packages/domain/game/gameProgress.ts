@@ -31,7 +31,7 @@ export function isPastPlannedEnds(game: Game): boolean {
   return getCurrentEndNumber(game) > game.plannedEnds;
 }
 
-export function getActivityState(game: Game, now: number): ActivityState {
+export function getActivityState(game: Pick<Game, "lastActivityAt">, now: number): ActivityState {
   const idleDuration = now - Date.parse(game.lastActivityAt);
   if (idleDuration >= STALE_THRESHOLD_MS) return "stale";
   return idleDuration >= IDLE_THRESHOLD_MS ? "idle" : "active";

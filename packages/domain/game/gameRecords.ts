@@ -28,7 +28,12 @@ export function groupRecordsByGame(records: SyncRecord[]): GameRecords[] {
   return [...groups.values()];
 }
 
-export function flattenGameRecords({ game, details, ends, shots }: GameRecords): SyncRecord[] {
+export function flattenGameRecords({
+  game,
+  details,
+  ends,
+  shots,
+}: GameRecords): [GameRecord, ...SyncRecord[]] {
   return [game, ...(details ? [details] : []), ...ends, ...shots];
 }
 

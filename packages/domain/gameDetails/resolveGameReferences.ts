@@ -1,11 +1,7 @@
-import type { League } from "../league/leagueRecord";
+import type { SeasonsAndLeagues } from "../season/readSeasonsAndLeagues";
 import { findSeasonByDate } from "../season/seasonDates";
-import type { Season } from "../season/seasonRecord";
 import { getLocalDate } from "../time/timestamp";
 import type { GameDetails } from "./gameDetailsRecord";
-
-/** The seasons and leagues that are not deleted. */
-export type SeasonsAndLeagues = { seasons: Season[]; leagues: League[] };
 
 export type GameReferences = Pick<GameDetails, "seasonId" | "leagueId">;
 
