@@ -91,11 +91,7 @@ export async function startFakeDriveServer(
       failure = nextFailure;
     },
     takeRequests: () => requests.splice(0),
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, "close");
-    },
+    close: () => new Promise((resolve) => server.close(() => resolve())),
   };
 }
 

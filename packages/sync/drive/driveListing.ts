@@ -63,7 +63,14 @@ export async function listFilePage(
 
 export async function findFilesByName(client: DriveClient, names: string[]): Promise<DriveFile[]> {
   const terms = names.map((name) => `name = '${name.replace(/['\\]/g, "\\$&")}'`);
-  return (await requestFileList(client, { q: terms.join(" or ") })).files;
+  const searchQuery = { q: terms.join(" or ") };
+  let page = await requestFileList(client, searchQuery);
+  const files = [...page.files];
+  while (page.nextPageToken !== undefined) {
+    page = await requestFileList(client, { ...searchQuery, pageToken: page.nextPageToken });
+    files.push(...page.files);
+  }
+  return files;
 }
 
 async function getStartPageToken(client: DriveClient): Promise<string> {
