@@ -1,0 +1,2 @@
+// Replaces global.css, which only Metro can compile.
+export {};

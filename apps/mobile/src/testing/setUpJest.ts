@@ -1,0 +1,17 @@
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+// Each library's own mock of its native module.
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
