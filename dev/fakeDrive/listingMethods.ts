@@ -25,7 +25,8 @@ function selectPage(
   query: URLSearchParams,
   paging: PagingOptions,
 ): ChangePage {
-  const pageToken = query.get("pageToken") ?? "files-0";
+  const isDescending = query.get("orderBy") === "modifiedTime desc";
+  const pageToken = query.get("pageToken") ?? `files-${isDescending ? Number.MAX_SAFE_INTEGER : 0}`;
   const [, tokenList, firstNumber, suffix] = /^(\w+)-(\d+)(-resumed)?$/.exec(pageToken) ?? [];
   if (tokenList !== list) throw createInvalidValueError("pageToken");
   const pageSize = Math.min(Number(query.get("pageSize") ?? DEFAULT_PAGE_SIZE), paging.maxPageSize);
@@ -34,7 +35,9 @@ function selectPage(
     throw new DriveApiError(403, "insufficientScopes", "The scope does not cover these spaces.");
   }
 
-  const remaining = changes.filter((change) => change.changeNumber >= Number(firstNumber));
+  const remaining = isDescending
+    ? changes.filter((change) => change.changeNumber <= Number(firstNumber)).reverse()
+    : changes.filter((change) => change.changeNumber >= Number(firstNumber));
   if (paging.hasEmptyPages && !suffix && remaining.length > 0) {
     return { changes: [], nextPageToken: `${pageToken}-resumed` };
   }

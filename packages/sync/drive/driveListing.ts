@@ -95,7 +95,11 @@ async function listExistingFiles(
   client: DriveClient,
   { changesToken, filesToken }: DriveCursor,
 ): Promise<FilePage> {
-  const page = await requestFileList(client, filesToken ? { pageToken: filesToken } : {});
+  const page = await requestFileList(client, {
+    // Keeps the records of a game on one page, and brings the latest games first.
+    orderBy: "modifiedTime desc",
+    ...(filesToken && { pageToken: filesToken }),
+  });
   return {
     source: "fullListing",
     files: page.files,

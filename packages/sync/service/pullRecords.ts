@@ -14,13 +14,18 @@ export async function pullRecords(
   let downloadedCount = 0;
   while (true) {
     const page = await fetchPage(store, cursor);
-    await repository.savePage(page);
+    // An idle poll writes nothing.
+    if (!isUnchanged(page)) await repository.savePage(page);
     if (!page.hasMore) return;
 
     cursor = page.cursor;
     downloadedCount += page.records.length;
     onProgress(downloadedCount);
   }
+}
+
+function isUnchanged({ records, rejectedPayloads, sinceCursor, cursor }: PulledPage): boolean {
+  return records.length === 0 && rejectedPayloads.length === 0 && cursor === sinceCursor;
 }
 
 async function fetchPage(

@@ -77,8 +77,13 @@ const INITIAL_SCHEMA = `
     record_id TEXT NOT NULL UNIQUE,
     is_refused INTEGER NOT NULL DEFAULT 0
   ) STRICT;
+  CREATE INDEX sync_queue_refused ON sync_queue (is_refused) WHERE is_refused;
 
-  CREATE TABLE rejected_records (payload TEXT PRIMARY KEY) STRICT;
+  -- During a full listing, the local records that no page has contained yet.
+  CREATE TABLE unlisted_records (record_id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
+
+  -- Pulled payloads that failed validation. An oversized payload is counted but stored as NULL.
+  CREATE TABLE rejected_records (digest TEXT PRIMARY KEY, payload TEXT) STRICT;
 
   CREATE TABLE metadata (key TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT;
 `;
