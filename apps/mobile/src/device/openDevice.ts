@@ -1,0 +1,35 @@
+import { createSyncService, createSyncStateStorage, type SyncService } from "@shotstone/sync";
+import type { QueryClient } from "@tanstack/react-query";
+
+import { createQueryClient, invalidateChangedQueries } from "../queries/queryClient";
+import { createLocalStore, type LocalStore } from "../repositories/localStore";
+import { createSyncRepository } from "../repositories/syncRepository";
+import type { DeviceServices } from "../services/appServices";
+
+export const SYNC_STATE_KEY = "syncState";
+
+/** One running installation. */
+export type Device = { store: LocalStore; syncService: SyncService; queryClient: QueryClient };
+
+/** Opens the database and connects its commits to the queries and to sync. Makes no cloud call. */
+export async function openDevice(services: DeviceServices): Promise<Device> {
+  const { clock, cloudStore, createId, keyValueStorage } = services;
+  const store = await createLocalStore({
+    database: await services.openDatabase(),
+    clock,
+    createId,
+  });
+  const queryClient = createQueryClient();
+  const syncService = await createSyncService({
+    cloudStore,
+    repository: createSyncRepository(store),
+    stateStorage: createSyncStateStorage(keyValueStorage, SYNC_STATE_KEY),
+    clock,
+  });
+
+  store.subscribeToCommits((changes, origin) => {
+    void invalidateChangedQueries(queryClient, changes);
+    if (origin === "local") void syncService.pushChanges();
+  });
+  return { store, syncService, queryClient };
+}

@@ -1,0 +1,123 @@
+import type { SyncRecord } from "@shotstone/domain";
+import type { Database } from "@shotstone/mobile/src/db/database";
+import type { DeviceServices, KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+
+import {
+  createFakeCloud,
+  DEFAULT_ACCOUNT_ID,
+  type FakeCloud,
+  type FakeCloudStore,
+} from "../fakeCloudStore";
+import { createFakePurchases, type FakePurchases } from "../fakePurchases";
+import { createSampleHistory } from "../sampleData/createSampleHistory";
+import { SAMPLE_WATCH_ID } from "../sampleData/playSampleGame";
+import { addCloudHistory } from "./addCloudHistory";
+import { createScenarioRecords } from "./createScenarioRecords";
+import { SCENARIOS, type Scenario, type ScenarioName } from "./scenarios";
+import { seedDevice } from "./seedDevice";
+
+const CLOUD_RECORDS_KEY = "dev.cloudRecords";
+
+type FakeDeviceServices = DeviceServices & { cloudStore: FakeCloudStore };
+
+/** A phone and a watch that share one fake cloud. */
+export type DevEnvironment = {
+  scenarioName: ScenarioName;
+  cloud: FakeCloud;
+  purchases: FakePurchases;
+  phone: FakeDeviceServices;
+  watch: FakeDeviceServices;
+};
+
+type DevEnvironmentOptions = Pick<DeviceServices, "keyValueStorage" | "clock" | "createId"> & {
+  scenarioName: ScenarioName;
+  /** The time that the scenario's dates are relative to. */
+  seedTime: number;
+  phoneDatabase: Database;
+  watchDatabase: Database;
+};
+
+function addKeyPrefix(storage: KeyValueStorage, prefix: string): KeyValueStorage {
+  return {
+    getItem: (key) => storage.getItem(prefix + key),
+    setItem: (key, value) => storage.setItem(prefix + key, value),
+  };
+}
+
+async function createPersistentCloud(
+  records: SyncRecord[],
+  storage: KeyValueStorage,
+): Promise<FakeCloud> {
+  const cloud = createFakeCloud({ initialRecords: records });
+  const saveCloudRecords = (): Promise<void> =>
+    storage.setItem(CLOUD_RECORDS_KEY, JSON.stringify(records));
+
+  cloud.subscribeToRecords((record, accountId) => {
+    if (accountId !== DEFAULT_ACCOUNT_ID) return;
+    records.push(record);
+    void saveCloudRecords();
+  });
+  await saveCloudRecords();
+  return cloud;
+}
+
+function failFirstOpen(database: Database): () => Promise<Database> {
+  let attemptCount = 0;
+  return async () => {
+    attemptCount += 1;
+    if (attemptCount === 1)
+      throw new Error("The scenario fails the first attempt to open the database");
+    return database;
+  };
+}
+
+/** Seeds the scenario if `keyValueStorage` is empty, and otherwise continues where it left off. */
+export async function createDevEnvironment(
+  options: DevEnvironmentOptions,
+): Promise<DevEnvironment> {
+  const { scenarioName, seedTime, keyValueStorage, clock, createId } = options;
+  const scenario: Scenario = SCENARIOS[scenarioName];
+
+  let history: SyncRecord[] | undefined;
+  function getHistory(): SyncRecord[] {
+    history ??= createSampleHistory({ now: seedTime, gameCount: scenario.historyGameCount });
+    return history;
+  }
+
+  const savedRecords = await keyValueStorage.getItem(CLOUD_RECORDS_KEY);
+  const cloud = await createPersistentCloud(
+    savedRecords
+      ? JSON.parse(savedRecords)
+      : createScenarioRecords(scenario, getHistory(), seedTime),
+    keyValueStorage,
+  );
+  const phone: FakeDeviceServices = {
+    openDatabase: async () => options.phoneDatabase,
+    keyValueStorage,
+    cloudStore: addCloudHistory(cloud.createStore("phone"), getHistory),
+    clock,
+    createId,
+  };
+  const watch: FakeDeviceServices = {
+    openDatabase: async () => options.watchDatabase,
+    keyValueStorage: addKeyPrefix(keyValueStorage, "watch."),
+    cloudStore: cloud.createStore("watch"),
+    clock,
+    createId,
+  };
+
+  if (!savedRecords) {
+    await seedDevice(phone, scenario);
+    // A device's first id becomes its deviceId, which makes this watch the sample games' scorer.
+    await seedDevice({ ...watch, createId: () => SAMPLE_WATCH_ID }, scenario);
+  }
+  cloud.setConditions(scenario.cloudConditions ?? {});
+  if (scenario.hasDatabaseError) phone.openDatabase = failFirstOpen(options.phoneDatabase);
+  return {
+    scenarioName,
+    cloud,
+    purchases: createFakePurchases(scenario.purchaseState),
+    phone,
+    watch,
+  };
+}
