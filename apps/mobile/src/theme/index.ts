@@ -6,6 +6,7 @@ export {
   FONT_FAMILIES,
   type FontWeight,
   HOUSE_COLORS,
+  STONE_COLORS,
   TEXT_VARIANTS,
 } from "./tokens";
 export { useAnimatedNumber } from "./useAnimatedNumber";

@@ -51,6 +51,13 @@ export const COLORS: Record<ColorScheme, ThemeColors> = { light: LIGHT_COLORS, d
 
 export const HOUSE_COLORS = { twelveFoot: "#3b74b5", ice: "#f5f5f4", fourFoot: "#d94a43" };
 
+export const STONE_COLORS = {
+  band: "#78716c",
+  granite: "#b5b0ab",
+  cap: "#fbbf24",
+  handle: "#b45309",
+};
+
 export const RADII = { scoreboard: "24px", card: "16px", button: "14px", tile: "12px" };
 
 // Android ignores fontWeight for a font loaded at run time, so each weight is its own family.

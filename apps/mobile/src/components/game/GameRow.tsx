@@ -1,0 +1,60 @@
+import { calculateShooting, type GameSummary } from "@shotstone/domain";
+import { useFormatters, useTranslation } from "@shotstone/i18n";
+import { Pressable, type PressableProps, View } from "react-native";
+
+import { Text } from "../common";
+import { ResultBadge } from "./ResultBadge";
+
+type GameRowProps = Omit<PressableProps, "children" | "className"> & {
+  game: GameSummary;
+  /** Shown after the date when the game has no event. */
+  leagueName?: string | null;
+  isSelected?: boolean;
+};
+
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function GameRow({ game, leagueName, isSelected = false, ...pressableProps }: GameRowProps) {
+  const { t } = useTranslation("game");
+  const { formatPercent, formatShortDate, formatTime, formatWeekday } = useFormatters();
+  const { startedAt } = game;
+  const result = game.status === "live" ? "live" : game.result;
+  const title =
+    game.opponent ?? capitalizeFirstLetter(`${formatWeekday(startedAt)}, ${formatTime(startedAt)}`);
+  const subtitle = [formatShortDate(startedAt), game.event ?? leagueName]
+    .filter(Boolean)
+    .join(" · ");
+  const score = `${game.pointsFor}–${game.pointsAgainst}`;
+  const { percent } = calculateShooting(game);
+  const shooting = percent === null ? null : formatPercent(percent);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, `${t(`result.${result}`)} ${score}`, subtitle, shooting]
+        .filter(Boolean)
+        .join(", ")}
+      accessibilityState={{ selected: isSelected }}
+      {...pressableProps}
+      className={`min-h-16 flex-row items-center gap-3 px-4 py-2.5 ${isSelected ? "bg-accent-tint active:bg-accent-tint" : "bg-surface active:bg-surface-secondary"}`}
+    >
+      <ResultBadge result={result} />
+      <View className="flex-1">
+        <Text weight="semibold" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="secondary" size={13} numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </View>
+      <View className="items-end">
+        <Text size={19} weight="bold">
+          {score}
+        </Text>
+        {shooting !== null && <Text variant="caption">{shooting}</Text>}
+      </View>
+    </Pressable>
+  );
+}

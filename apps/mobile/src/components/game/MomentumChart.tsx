@@ -1,0 +1,102 @@
+import { calculateMomentum, type Game, type MomentumPoint } from "@shotstone/domain";
+import { type TFunction, useTranslation } from "@shotstone/i18n";
+import { scaleLinear } from "d3-scale";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { FontScaleLimit } from "../../theme";
+import { FadeIn, Text } from "../common";
+import { MomentumPlot, type PlottedPoint } from "./MomentumPlot";
+
+const LABEL_WIDTH = 32;
+const LABEL_HEIGHT = 16;
+const TOP_MARGIN = 22;
+const BOTTOM_MARGIN = 26;
+
+function describePoint(
+  t: TFunction<"game">,
+  { endNumber, scoreDifference }: MomentumPoint,
+): string {
+  if (scoreDifference === 0) return t("momentum.level", { number: endNumber });
+  return t(scoreDifference > 0 ? "momentum.ahead" : "momentum.behind", {
+    number: endNumber,
+    points: Math.abs(scoreDifference),
+  });
+}
+
+/** The final margin, above the last point or above the zero line, where the plot never passes. */
+function MarginLabel({ point, zeroY }: { point: PlottedPoint; zeroY: number }) {
+  const isAhead = point.scoreDifference > 0;
+  return (
+    <Text
+      size={13}
+      weight="bold"
+      color={isAhead ? "accent" : "danger"}
+      className="absolute text-center"
+      style={{
+        width: LABEL_WIDTH,
+        left: point.x - LABEL_WIDTH / 2,
+        top: Math.min(point.y, zeroY) - TOP_MARGIN,
+      }}
+    >
+      {`${isAhead ? "+" : "−"}${Math.abs(point.scoreDifference)}`}
+    </Text>
+  );
+}
+
+export function MomentumChart({ game, height = 124 }: { game: Game; height?: number }) {
+  const { t } = useTranslation("game");
+  const [width, setWidth] = useState(0);
+  const momentum = calculateMomentum(game);
+  const differences = momentum.map((point) => point.scoreDifference);
+  const endCount = Math.max(game.ends.length, game.status === "live" ? game.plannedEnds : 1);
+  const endNumbers = Array.from({ length: endCount }, (_, index) => index + 1);
+
+  const scaleX = scaleLinear([0, endCount], [2, width - LABEL_WIDTH / 2]);
+  const scaleY = scaleLinear(
+    [Math.min(-1, ...differences), Math.max(1, ...differences)],
+    [height - BOTTOM_MARGIN, TOP_MARGIN],
+  );
+  const points = momentum.map((point) => ({
+    ...point,
+    x: scaleX(point.endNumber),
+    y: scaleY(point.scoreDifference),
+  }));
+  const lastPoint = points.at(-1);
+  const descriptions = momentum.slice(1).map((point) => describePoint(t, point));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t("momentum.summary", { points: descriptions.join(" ") })}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={{ height }}
+    >
+      {width > 0 && (
+        <FadeIn offsetY={6}>
+          <MomentumPlot points={points} zeroY={scaleY(0)} width={width} height={height} />
+          <FontScaleLimit value={1}>
+            {endNumbers.map((endNumber) => (
+              <Text
+                key={endNumber}
+                variant="caption"
+                className="absolute text-center"
+                style={{
+                  width: LABEL_WIDTH,
+                  left: scaleX(endNumber) - LABEL_WIDTH / 2,
+                  top: height - LABEL_HEIGHT,
+                }}
+              >
+                {endNumber}
+              </Text>
+            ))}
+            {lastPoint && lastPoint.scoreDifference !== 0 && (
+              <MarginLabel point={lastPoint} zeroY={scaleY(0)} />
+            )}
+          </FontScaleLimit>
+        </FadeIn>
+      )}
+    </View>
+  );
+}

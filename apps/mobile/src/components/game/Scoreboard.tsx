@@ -1,0 +1,52 @@
+import type { Game } from "@shotstone/domain";
+import { useFormatters, useTranslation } from "@shotstone/i18n";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Text } from "../common";
+import { GameClocks } from "./GameClocks";
+import { Linescore } from "./Linescore";
+import { LinescoreLegend } from "./LinescoreLegend";
+import { ScoreboardPanel } from "./ScoreboardPanel";
+import { ScoreSummary } from "./ScoreSummary";
+import { StatusPill } from "./StatusPill";
+
+/** A longer value, such as "Sheet C" or "North rink", already reads as a name. */
+const MAX_SHEET_CODE_LENGTH = 3;
+
+function DateAndSheet({ game }: { game: Game }): string {
+  const { t } = useTranslation("game");
+  const date = useFormatters().formatShortDate(game.startedAt);
+  const { sheet } = game.details;
+
+  if (sheet === null) return date;
+  return `${date} · ${sheet.length <= MAX_SHEET_CODE_LENGTH ? t("sheet", { sheet }) : sheet}`;
+}
+
+type ScoreboardProps = {
+  game: Game;
+  /** Replaces the clocks of a live game, or the date and sheet of a final one. */
+  caption?: string;
+  hasLegend?: boolean;
+  /** Rendered below the linescore. */
+  children?: ReactNode;
+};
+
+export function Scoreboard({ game, caption, hasLegend = false, children }: ScoreboardProps) {
+  const DefaultCaption = game.status === "live" ? GameClocks : DateAndSheet;
+
+  return (
+    <ScoreboardPanel>
+      <View className="-mb-1 flex-row items-center gap-2">
+        <StatusPill game={game} />
+        <Text variant="secondary" numberOfLines={2} className="flex-1 text-right">
+          {caption ?? <DefaultCaption game={game} />}
+        </Text>
+      </View>
+      <ScoreSummary game={game} />
+      <Linescore game={game} />
+      {hasLegend && <LinescoreLegend />}
+      {children}
+    </ScoreboardPanel>
+  );
+}

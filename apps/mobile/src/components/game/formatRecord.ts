@@ -1,0 +1,5 @@
+import type { ResultCounts } from "@shotstone/domain";
+
+export function formatRecord({ wins, losses, ties }: ResultCounts): string {
+  return `${wins}–${losses}–${ties}`;
+}
