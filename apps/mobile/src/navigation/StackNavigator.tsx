@@ -6,6 +6,7 @@ import {
 import type { ReactNode } from "react";
 
 import { Toast } from "../components/common";
+import { RecapScreen } from "../components/recap/RecapScreen";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../theme";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -38,6 +39,7 @@ export function StackNavigator() {
       screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen name="Recap" component={RecapScreen} />
       <Stack.Group screenOptions={{ presentation: "modal", headerBackVisible: false }}>
         {null}
       </Stack.Group>

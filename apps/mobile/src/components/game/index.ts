@@ -1,5 +1,6 @@
 export * from "./AddDetailsPrompt";
 export * from "./CallTurnCard";
+export * from "./DeleteGameDialog";
 export * from "./EndCard";
 export * from "./formatFinishQuestion";
 export * from "./formatRecord";

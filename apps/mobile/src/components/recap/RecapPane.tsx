@@ -1,0 +1,26 @@
+import { useTranslation } from "@shotstone/i18n";
+
+import { useGame } from "../../queries/gameQueries";
+import { LayoutFrame } from "../../theme";
+import { Screen } from "../common";
+import { RecapActions } from "./RecapActions";
+import { RecapBody } from "./RecapBody";
+
+/** The recap beside the Games list on a tablet. It fills the rest of its row. */
+export function RecapPane({ gameId, onDeleted }: { gameId: string; onDeleted?: () => void }) {
+  const { t } = useTranslation("recap");
+  const { data: game } = useGame(gameId);
+
+  return (
+    <LayoutFrame>
+      <Screen
+        key={gameId}
+        title={t("title")}
+        trailing={game && <RecapActions game={game} />}
+        width="wide"
+      >
+        <RecapBody gameId={gameId} onDeleted={onDeleted} />
+      </Screen>
+    </LayoutFrame>
+  );
+}
