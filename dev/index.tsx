@@ -1,6 +1,19 @@
 import "@expo/metro-runtime";
 
-import { App } from "@shotstone/mobile/src/App";
 import { registerRootComponent } from "expo";
+import { Suspense, use } from "react";
 
-registerRootComponent(App);
+import { DevApp } from "./DevApp";
+import { loadDevEnvironment } from "./environment/loadDevEnvironment";
+
+const environmentPromise = loadDevEnvironment();
+
+function LoadedDevApp() {
+  return <DevApp environment={use(environmentPromise)} />;
+}
+
+registerRootComponent(() => (
+  <Suspense>
+    <LoadedDevApp />
+  </Suspense>
+));

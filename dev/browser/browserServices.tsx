@@ -31,7 +31,7 @@ function BrowserDatePicker({ label, date, maximumDate, onChange }: DatePickerPro
       max={maximumDate ?? "9999-12-31"}
       required
       onChange={({ target }) => target.validity.valid && onChange(target.value)}
-      className="min-h-12 rounded-xl bg-surfaceSecondary px-4 text-text"
+      className="min-h-12 rounded-xl bg-surface px-4"
       style={{ colorScheme: "light dark", fontFamily: "Outfit_400Regular", fontSize: 16 }}
     />
   );

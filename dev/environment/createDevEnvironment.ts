@@ -2,21 +2,19 @@ import type { SyncRecord } from "@shotstone/domain";
 import type { Database } from "@shotstone/mobile/src/db/database";
 import type { DeviceServices, KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
 
-import {
-  createFakeCloud,
-  DEFAULT_ACCOUNT_ID,
-  type FakeCloud,
-  type FakeCloudStore,
-} from "../fakeCloudStore";
-import { createFakePurchases, type FakePurchases } from "../fakePurchases";
+import type { FakeCloud, FakeCloudStore } from "../fakeCloudStore";
+import type { FakePurchases } from "../fakePurchases";
 import { createSampleHistory } from "../sampleData/createSampleHistory";
 import { SAMPLE_WATCH_ID } from "../sampleData/playSampleGame";
 import { addCloudHistory } from "./addCloudHistory";
 import { createScenarioRecords } from "./createScenarioRecords";
+import {
+  createPersistentCloud,
+  createPersistentPurchases,
+  loadCloudRecords,
+} from "./persistentFakes";
 import { SCENARIOS, type Scenario, type ScenarioName } from "./scenarios";
 import { seedDevice } from "./seedDevice";
-
-const CLOUD_RECORDS_KEY = "dev.cloudRecords";
 
 type FakeDeviceServices = DeviceServices & { cloudStore: FakeCloudStore };
 
@@ -44,23 +42,6 @@ function addKeyPrefix(storage: KeyValueStorage, prefix: string): KeyValueStorage
   };
 }
 
-async function createPersistentCloud(
-  records: SyncRecord[],
-  storage: KeyValueStorage,
-): Promise<FakeCloud> {
-  const cloud = createFakeCloud({ initialRecords: records });
-  const saveCloudRecords = (): Promise<void> =>
-    storage.setItem(CLOUD_RECORDS_KEY, JSON.stringify(records));
-
-  cloud.subscribeToRecords((record, accountId) => {
-    if (accountId !== DEFAULT_ACCOUNT_ID) return;
-    records.push(record);
-    void saveCloudRecords();
-  });
-  await saveCloudRecords();
-  return cloud;
-}
-
 function failFirstOpen(database: Database): () => Promise<Database> {
   let attemptCount = 0;
   return async () => {
@@ -84,11 +65,9 @@ export async function createDevEnvironment(
     return history;
   }
 
-  const savedRecords = await keyValueStorage.getItem(CLOUD_RECORDS_KEY);
+  const savedRecords = await loadCloudRecords(keyValueStorage);
   const cloud = await createPersistentCloud(
-    savedRecords
-      ? JSON.parse(savedRecords)
-      : createScenarioRecords(scenario, getHistory(), seedTime),
+    savedRecords ?? createScenarioRecords(scenario, getHistory(), seedTime),
     keyValueStorage,
   );
   const phone: FakeDeviceServices = {
@@ -116,7 +95,7 @@ export async function createDevEnvironment(
   return {
     scenarioName,
     cloud,
-    purchases: createFakePurchases(scenario.purchaseState),
+    purchases: await createPersistentPurchases(!scenario.isLocked, keyValueStorage),
     phone,
     watch,
   };

@@ -1,7 +1,6 @@
 import { HOUR_MS, MINUTE_MS, type Profile } from "@shotstone/domain";
 
 import type { FakeCloudConditions } from "../fakeCloudStore";
-import type { FakePurchaseState } from "../fakePurchases";
 import {
   createFinishedGame,
   createLiveGame,
@@ -21,7 +20,7 @@ export type Scenario = {
   /** "never": neither device has been asked about sync yet. */
   sync: "on" | "off" | "never";
   cloudConditions?: Partial<FakeCloudConditions>;
-  purchaseState?: Partial<FakePurchaseState>;
+  isLocked?: boolean;
   hasDatabaseError?: boolean;
 };
 
@@ -60,7 +59,7 @@ export const SCENARIOS = {
     description: "Signed out of the cloud",
     cloudConditions: { accountId: null },
   },
-  locked: { ...liveGame, description: "Not yet purchased", purchaseState: { isUnlocked: false } },
+  locked: { ...liveGame, description: "Not yet purchased", isLocked: true },
   longText: {
     ...liveGame,
     description: "Text at its limits, 14 ends, 30 stones in one",

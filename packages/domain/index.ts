@@ -18,7 +18,12 @@ export * from "./league/leagueCommands";
 export * from "./league/leagueRecord";
 export * from "./profile/profileCommands";
 export * from "./profile/profileRecords";
-export { MAX_NOTES_LENGTH, MAX_TEXT_LENGTH, RECORD_FORMAT_VERSION } from "./record/fieldSchemas";
+export {
+  MAX_NOTES_LENGTH,
+  MAX_TEXT_LENGTH,
+  RECORD_FORMAT_VERSION,
+  textSchema,
+} from "./record/fieldSchemas";
 export * from "./record/recordVersion";
 export * from "./record/selectNewerRecords";
 export * from "./record/syncRecord";

@@ -1,0 +1,31 @@
+import { DeviceProvider } from "@shotstone/mobile/src/device/DeviceProvider";
+import { useOpenDevice } from "@shotstone/mobile/src/device/useOpenDevice";
+import { useState } from "react";
+
+import type { DevEnvironment } from "../environment/createDevEnvironment";
+import { CloudControls } from "./CloudControls";
+import { DevPanelButton } from "./DevPanelButton";
+import { DevPanelFrame } from "./DevPanelFrame";
+import { PurchaseControls } from "./PurchaseControls";
+import { ScenarioControls } from "./ScenarioControls";
+
+export function DevPanel({ environment }: { environment: DevEnvironment }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const { device: watchDevice } = useOpenDevice(environment.watch);
+
+  if (!watchDevice) return null;
+  // The provider is outside the frame, so that the watch keeps syncing while the panel is closed.
+  return (
+    <DeviceProvider device={watchDevice}>
+      {isOpen ? (
+        <DevPanelFrame onClose={() => setIsOpen(false)}>
+          <ScenarioControls scenarioName={environment.scenarioName} />
+          <CloudControls environment={environment} />
+          <PurchaseControls purchases={environment.purchases} />
+        </DevPanelFrame>
+      ) : (
+        <DevPanelButton onPress={() => setIsOpen(true)} />
+      )}
+    </DeviceProvider>
+  );
+}
