@@ -22,17 +22,19 @@ export async function markRecordsListed(
   transaction: Transaction,
   pulledRecords: SyncRecord[],
 ): Promise<void> {
-  const versions = JSON.stringify(
-    pulledRecords.map(({ id, updatedAt, deviceId }) => [id, updatedAt, deviceId]),
-  );
+  const versions = pulledRecords.map(({ id, updatedAt, deviceId }) => [id, updatedAt, deviceId]);
   for (const tableName of ["sync_queue", "unlisted_records"]) {
+    // Both tables are empty throughout the first sync of a new device, its longest.
+    const [firstRow] = await transaction.queryRows(`SELECT 1 FROM ${tableName} LIMIT 1`);
+    if (!firstRow) continue;
+
     await transaction.runStatement(
       `DELETE FROM ${tableName} WHERE record_id IN (
          SELECT record_id FROM json_each(?)
          CROSS JOIN ${tableName} ON record_id = value ->> 0
          CROSS JOIN records ON records.id = record_id
          WHERE updated_at = value ->> 1 AND device_id = value ->> 2)`,
-      [versions],
+      [JSON.stringify(versions)],
     );
   }
 }
