@@ -59,6 +59,8 @@ export interface DeviceServices {
   cloudStore: CloudStore;
   clock: Clock;
   createId(): string;
+  /** Passes the sync switch to native code that also runs while the app is closed. */
+  reportSyncEnabled?(isEnabled: boolean): void;
 }
 
 /** Everything that differs between the production entry, the dev entry and tests. */
