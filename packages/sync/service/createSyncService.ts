@@ -103,7 +103,7 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
     },
 
     disable() {
-      updateState({ enabled: false, cause: null, isSyncing: false });
+      updateState({ enabled: false, cause: null });
       updateTriggers();
     },
 
@@ -113,6 +113,7 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
     },
 
     setForeground(isNowForeground) {
+      if (isNowForeground === isForeground) return;
       isForeground = isNowForeground;
       updateTriggers();
       if (isForeground) void runToCompletion();

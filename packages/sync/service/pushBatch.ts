@@ -9,7 +9,7 @@ const BATCH_SIZE = 20;
 export async function pushBatch(
   store: AccountBoundStore,
   repository: SyncRepository,
-): Promise<{ hasMore: boolean }> {
+): Promise<void> {
   const entries = await repository.listQueueEntries(BATCH_SIZE);
   for (const { sequence, record } of entries) {
     try {
@@ -20,5 +20,4 @@ export async function pushBatch(
       await repository.markQueueEntryRefused(sequence);
     }
   }
-  return { hasMore: entries.length === BATCH_SIZE };
 }

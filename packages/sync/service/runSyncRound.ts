@@ -43,7 +43,8 @@ export async function runSyncRound(
   }
 
   pendingTasks.delete("push");
-  const { hasMore } = await pushBatch(store, repository);
-  if (hasMore) pendingTasks.add("push");
-  stateStore.updateState({ ...(await repository.getCounts()), cause: null });
+  await pushBatch(store, repository);
+  const counts = await repository.getCounts();
+  if (counts.pendingCount > counts.refusedCount) pendingTasks.add("push");
+  stateStore.updateState({ ...counts, cause: null });
 }

@@ -1,0 +1,125 @@
+import { HOUR_MS } from "@shotstone/domain";
+import { expect, test } from "vitest";
+
+import { createFakeCloud } from "../../../../dev/fakeCloudStore";
+import { dropNotifications, openTestDevice } from "../../../../dev/testing/openTestDevice";
+import { getGame, saveGameCommand, saveStartedGame } from "../repositories/gameRepository";
+
+const GAME_SETUP = { hammerFirstEnd: "us", plannedEnds: 8, gameFormat: "fours" };
+
+async function setUpDevices() {
+  const cloud = createFakeCloud();
+  const watch = await openTestDevice(dropNotifications(cloud.createStore("watch")));
+  const phone = await openTestDevice(dropNotifications(cloud.createStore("phone")));
+  async function syncDevices() {
+    for (const device of [watch, phone, watch]) await device.service.pullChanges();
+  }
+  return { watch, phone, syncDevices };
+}
+
+/** Logs one shot and scores two for us. */
+async function playEnd({ store }, gameId) {
+  const { openEnd } = await getGame(store, gameId);
+  const shot = { call: "draw", turn: "in", result: "good" };
+  const score = { endId: openEnd.id, scorer: "us", points: 2 };
+  await saveGameCommand(store, gameId, { type: "logShot", ...shot });
+  await saveGameCommand(store, gameId, { type: "scoreEnd", ...score });
+}
+
+function saveOpponent({ store }, gameId, opponent) {
+  return saveGameCommand(store, gameId, { type: "saveGameDetails", details: { opponent } });
+}
+
+function finishGameAfter({ store }, gameId, hourCount) {
+  store.clock.advanceTime(hourCount * HOUR_MS);
+  return saveGameCommand(store, gameId, { type: "finishGame" });
+}
+
+test("a game uploaded a week late arrives", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await playEnd(watch, gameId);
+  await finishGameAfter(watch, gameId, 2);
+  phone.store.clock.advanceTime(7 * 24 * HOUR_MS);
+  await saveStartedGame(phone.store, GAME_SETUP);
+  await phone.service.pushChanges();
+  await phone.service.pullChanges();
+
+  await syncDevices();
+
+  expect(await getGame(phone.store, gameId)).toMatchObject({
+    status: "final",
+    score: { us: 2, them: 0 },
+    shots: [{ result: "good" }],
+  });
+});
+
+test("an opponent typed during play survives Finish on the watch", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await playEnd(watch, gameId);
+  await syncDevices();
+  await saveOpponent(phone, gameId, "Team Roy");
+
+  await finishGameAfter(watch, gameId, 2);
+  await syncDevices();
+
+  expect(await getGame(phone.store, gameId)).toMatchObject({
+    status: "final",
+    details: { opponent: "Team Roy" },
+  });
+});
+
+test("a game closed from the 12-hour prompt becomes final when its ends arrive", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await syncDevices();
+  await playEnd(watch, gameId);
+  await finishGameAfter(phone, gameId, 13);
+  expect((await getGame(phone.store, gameId)).status).toBe("abandoned");
+
+  await syncDevices();
+
+  expect((await getGame(phone.store, gameId)).status).toBe("final");
+});
+
+test("a game deleted during play and finished on the watch comes back whole", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await playEnd(watch, gameId);
+  await syncDevices();
+  await saveGameCommand(phone.store, gameId, { type: "deleteGame" });
+  await playEnd(watch, gameId);
+
+  await finishGameAfter(watch, gameId, 2);
+  await syncDevices();
+
+  expect((await getGame(phone.store, gameId)).score).toEqual({ us: 4, them: 0 });
+});
+
+test("a record dated 2099 stops nothing", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  watch.store.clock.setTime(Date.parse("2099-01-01T00:00:00.000Z"));
+  await saveStartedGame(watch.store, GAME_SETUP);
+  await syncDevices();
+  watch.store.clock.setTime(phone.store.clock.getTime());
+
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await syncDevices();
+
+  expect((await getGame(phone.store, gameId)).startedAt).toBe("2027-01-08T01:00:00.000Z");
+});
+
+test("a record dated 2099 can still be edited", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  watch.store.clock.setTime(Date.parse("2099-01-01T00:00:00.000Z"));
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await playEnd(watch, gameId);
+  await finishGameAfter(watch, gameId, 2);
+  await syncDevices();
+
+  await saveGameCommand(phone.store, gameId, { type: "updateGameSetup", plannedEnds: 10 });
+  await syncDevices();
+
+  expect((await getGame(watch.store, gameId)).plannedEnds).toBe(10);
+});
