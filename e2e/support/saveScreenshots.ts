@@ -17,7 +17,10 @@ const TABLET_PORTRAIT_VIEWPORT = { width: 768, height: 1024 };
 async function saveScreenshot(page: Page, fileName: string, viewport: ViewportSize): Promise<void> {
   await page.setViewportSize(viewport);
   await waitForStableDom(page);
-  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`) });
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, `${fileName}.png`),
+    style: '[data-testid="dev-panel-button"] { display: none !important; }',
+  });
 }
 
 /** Saves the screen in a viewport that is tall enough for its scrolling content. */

@@ -3,6 +3,7 @@ import { type Ref, useContext } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import { FONT_FAMILIES, FontScaleLimit, TEXT_VARIANTS, useThemeColors } from "../../theme";
+import { FieldError } from "./FieldError";
 import { FieldLabel } from "./FieldLabel";
 import { Text } from "./Text";
 
@@ -57,11 +58,7 @@ export function TextField({ label, error, lengthLimit, ...inputProps }: TextFiel
           fontSize: TEXT_VARIANTS.body.size,
         }}
       />
-      {Boolean(error) && (
-        <Text role="alert" variant="secondary" color="danger" className="px-1">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
     </View>
   );
 }

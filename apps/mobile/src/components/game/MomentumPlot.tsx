@@ -12,10 +12,17 @@ function getMomentumColor(scoreDifference: number): ColorName {
 
 export type PlottedPoint = MomentumPoint & { x: number; y: number };
 
-type MomentumPlotProps = { points: PlottedPoint[]; zeroY: number; width: number; height: number };
+type MomentumPlotProps = {
+  points: PlottedPoint[];
+  zeroY: number;
+  width: number;
+  height: number;
+  /** Multiplies the rendered size, for the share image. */
+  scale?: number;
+};
 
 /** Draws the line twice, clipped to amber above `zeroY` and to red below it. */
-export function MomentumPlot({ points, zeroY, width, height }: MomentumPlotProps) {
+export function MomentumPlot({ points, zeroY, width, height, scale = 1 }: MomentumPlotProps) {
   const colors = useThemeColors();
   const clipId = useId();
   const coordinates = points.map(({ x, y }): [number, number] => [x, y]);
@@ -25,7 +32,7 @@ export function MomentumPlot({ points, zeroY, width, height }: MomentumPlotProps
   const levelPath = line().defined(([, y]) => y === zeroY)(coordinates) ?? "";
 
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
       <Defs>
         <ClipPath id={`${clipId}us`}>
           <Rect width={width} height={zeroY} />

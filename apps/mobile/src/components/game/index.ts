@@ -12,6 +12,7 @@ export * from "./HouseIllustration";
 export * from "./Linescore";
 export * from "./MomentumCard";
 export * from "./MomentumChart";
+export * from "./MomentumPlot";
 export * from "./ResultBadge";
 export * from "./ResultRing";
 export * from "./Scoreboard";
