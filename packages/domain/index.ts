@@ -16,6 +16,7 @@ export * from "./gameDetails/gameDetailsRecord";
 export * from "./gameDetails/resolveGameReferences";
 export * from "./league/leagueCommands";
 export * from "./league/leagueRecord";
+export * from "./league/listSeasonLeagues";
 export * from "./profile/profileCommands";
 export * from "./profile/profileRecords";
 export {
@@ -43,4 +44,5 @@ export * from "./statistics/summarizeGame";
 export * from "./text/compareStrings";
 export * from "./text/searchText";
 export * from "./time/clock";
+export * from "./time/localMonth";
 export * from "./time/timestamp";
