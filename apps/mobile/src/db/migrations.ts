@@ -71,6 +71,8 @@ const INITIAL_SCHEMA = `
   CREATE INDEX game_summaries_by_start ON game_summaries (status, started_at, id);
   CREATE INDEX game_summaries_by_season ON game_summaries (season_id, status, started_at, id);
   CREATE INDEX game_summaries_by_opponent ON game_summaries (opponent_key, status);
+  CREATE INDEX game_summaries_by_group
+    ON game_summaries (status, game_format, position, hammer_first_end);
 
   CREATE TABLE sync_queue (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -1,0 +1,97 @@
+import {
+  buildShootingTrend,
+  type CardFilter,
+  calculatePercentChange,
+  findPracticeFocus,
+  findPreviousSeason,
+  type GameCounts,
+  type GameFormat,
+  type GameSplit,
+  type GameSummary,
+  listFormatOptions,
+  listSeasonLeagues,
+  type Position,
+  type PracticeFocus,
+  type PreviousSeason,
+  type Profile,
+  resolveCardFilter,
+  type SeasonsAndLeagues,
+  type ShootingTrend,
+  type Side,
+  splitByFirstHammer,
+  splitByPosition,
+  sumGameCounts,
+} from "@shotstone/domain";
+
+import { listGameGroups, listTrendGames } from "./cardAggregates";
+import { listLatestGames, sumGames } from "./gameSummaryRepository";
+import type { LocalStore } from "./localStore";
+import { getProfile } from "./profileRepository";
+import { loadSeasonsAndLeagues } from "./seasonsAndLeagues";
+
+const LATEST_GAME_COUNT = 5;
+
+export type SeasonChange = { previousSeasonName: string; percentChange: number };
+
+export type PlayerCard = {
+  /** The filter that was applied: every field is null or one of `options`. */
+  filter: CardFilter;
+  options: SeasonsAndLeagues & { gameFormats: readonly GameFormat[] };
+  profile: Profile;
+  counts: GameCounts;
+  /** Newest first. */
+  latestGames: GameSummary[];
+  trend: ShootingTrend;
+  seasonChange: SeasonChange | null;
+  practiceFocus: PracticeFocus | null;
+  firstHammerSplits: GameSplit<Side>[];
+  positionSplits: GameSplit<Position>[];
+};
+
+async function getLatestSeasonFilter(store: LocalStore): Promise<CardFilter> {
+  const [latestGame] = await listLatestGames(store, {}, 1);
+  return { seasonId: latestGame?.seasonId ?? null, leagueId: null, gameFormat: null };
+}
+
+async function getSeasonChange(
+  store: LocalStore,
+  counts: GameCounts,
+  { name, filter }: PreviousSeason,
+): Promise<SeasonChange | null> {
+  const percentChange = calculatePercentChange(counts, await sumGames(store, filter));
+  return percentChange === null ? null : { previousSeasonName: name, percentChange };
+}
+
+/** Returns all that the card shows. A null `requestedFilter` selects the latest game's season. */
+export async function getCard(
+  store: LocalStore,
+  requestedFilter: CardFilter | null,
+): Promise<PlayerCard> {
+  const seasonsAndLeagues = await loadSeasonsAndLeagues(store.database);
+  const { gameFormat: requestedFormat, ...references } = resolveCardFilter(
+    requestedFilter ?? (await getLatestSeasonFilter(store)),
+    seasonsAndLeagues,
+  );
+
+  const allGroups = await listGameGroups(store, references);
+  const gameFormats = listFormatOptions(allGroups);
+  const gameFormat = gameFormats.find((format) => format === requestedFormat) ?? null;
+  const groups = allGroups.filter((group) => !gameFormat || group.gameFormat === gameFormat);
+
+  const filter = { ...references, gameFormat };
+  const counts = sumGameCounts(groups);
+  const previousSeason = findPreviousSeason(filter, seasonsAndLeagues);
+  const { seasons, leagues } = seasonsAndLeagues;
+  return {
+    filter,
+    options: { seasons, leagues: listSeasonLeagues(leagues, filter.seasonId), gameFormats },
+    profile: await getProfile(store),
+    counts,
+    latestGames: await listLatestGames(store, filter, LATEST_GAME_COUNT),
+    trend: buildShootingTrend(await listTrendGames(store, filter)),
+    seasonChange: previousSeason && (await getSeasonChange(store, counts, previousSeason)),
+    practiceFocus: findPracticeFocus(counts),
+    firstHammerSplits: splitByFirstHammer(groups),
+    positionSplits: splitByPosition(groups),
+  };
+}
