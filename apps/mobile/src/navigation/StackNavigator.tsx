@@ -6,7 +6,11 @@ import {
 import type { ReactNode } from "react";
 
 import { Toast } from "../components/common";
+import { GameDetailsScreen } from "../components/details/GameDetailsScreen";
 import { RecapScreen } from "../components/recap/RecapScreen";
+import { LeagueFormScreen } from "../components/seasons/LeagueFormScreen";
+import { SeasonFormScreen } from "../components/seasons/SeasonFormScreen";
+import { SeasonsScreen } from "../components/seasons/SeasonsScreen";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../theme";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -40,8 +44,11 @@ export function StackNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="Seasons" component={SeasonsScreen} />
       <Stack.Group screenOptions={{ presentation: "modal", headerBackVisible: false }}>
-        {null}
+        <Stack.Screen name="GameDetails" component={GameDetailsScreen} />
+        <Stack.Screen name="SeasonForm" component={SeasonFormScreen} />
+        <Stack.Screen name="LeagueForm" component={LeagueFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { LeagueInput, SeasonInput } from "@shotstone/domain";
 
 type CardFilter = {
   seasonId: string | null;
@@ -25,8 +26,9 @@ export type StackParamList = {
   KeepScore: undefined;
   Share: { gameId: string } | { cardFilter: CardFilter };
   Seasons: undefined;
-  SeasonForm: { seasonId?: string } | undefined;
-  LeagueForm: { leagueId?: string } | undefined;
+  /** The values that the form opens with. `id` is null for a new season or league. */
+  SeasonForm: SeasonInput & { id: string | null };
+  LeagueForm: LeagueInput & { id: string | null };
   Profile: undefined;
   About: undefined;
   Restore: undefined;

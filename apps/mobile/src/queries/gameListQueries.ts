@@ -17,7 +17,7 @@ import {
   getGamesPage,
 } from "../repositories/gameListRepository";
 import { sumGames } from "../repositories/gameSummaryRepository";
-import { listUsedNames, type NameField } from "../repositories/usedNameRepository";
+import { listUsedNames, type UsedNameField } from "../repositories/usedNameRepository";
 
 /** Loading a further page drops the one at the other end, which bounds the list's memory. */
 export const MAX_PAGE_COUNT = 10;
@@ -62,7 +62,7 @@ export function useMatchingGameId(
 }
 
 export function useUsedNames(
-  field: NameField,
+  field: UsedNameField,
   { isEnabled = true } = {},
 ): UseQueryResult<string[]> {
   const { store } = useDevice();

@@ -23,6 +23,7 @@ export * from "./ProgressBar";
 export * from "./Screen";
 export * from "./SectionHeader";
 export * from "./SegmentedControl";
+export * from "./SelectField";
 export * from "./Sheet";
 export * from "./Skeleton";
 export * from "./StackHeader";

@@ -1,0 +1,26 @@
+import type { Game } from "@shotstone/domain";
+import { useFormatters } from "@shotstone/i18n";
+import { View } from "react-native";
+
+import { Text } from "../common";
+import { ScoreboardPanel, StatusPill } from "../game";
+
+/** Says which game the form is about, since it may have no name yet. */
+export function GameHeading({ game }: { game: Game }) {
+  const { formatShortDate, formatTime } = useFormatters();
+
+  return (
+    <ScoreboardPanel>
+      <View accessible className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="title">{`${game.score.us}–${game.score.them}`}</Text>
+        <StatusPill game={game} />
+        <View className="grow items-end">
+          <Text variant="secondary" weight="medium" color="text">
+            {formatShortDate(game.startedAt)}
+          </Text>
+          <Text variant="caption">{formatTime(game.startedAt)}</Text>
+        </View>
+      </View>
+    </ScoreboardPanel>
+  );
+}

@@ -1,0 +1,34 @@
+import type { GameDetails, GameDetailsDraft } from "@shotstone/domain";
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from "@tanstack/react-query";
+
+import { useDevice } from "../device/DeviceProvider";
+import {
+  type GameWithDraft,
+  getGameWithDraft,
+  saveDetailsDraft,
+} from "../repositories/gameDetailsRepository";
+
+export function useGameWithDraft(gameId: string): UseQueryResult<GameWithDraft | null> {
+  const { store } = useDevice();
+  return useQuery({
+    queryKey: ["game", gameId, "detailsDraft"],
+    queryFn: () => getGameWithDraft(store, gameId),
+    // A form keeps the first draft that it receives, so that one must not come from the cache.
+    gcTime: 0,
+  });
+}
+
+export function useSaveDetailsDraft(
+  gameId: string,
+  draft: GameDetailsDraft,
+): UseMutationResult<void, Error, GameDetails> {
+  const { store } = useDevice();
+  return useMutation({
+    mutationFn: (submitted) => saveDetailsDraft(store, gameId, draft, submitted),
+  });
+}
