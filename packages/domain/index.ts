@@ -1,3 +1,8 @@
+export * from "./backup/backupError";
+export { formatBackup, selectBackupRecords, serializeBackupRecords } from "./backup/backupFormat";
+export * from "./backup/parseBackup";
+export * from "./backup/planRestore";
+export * from "./backup/summarizeRestore";
 export * from "./end/endRecord";
 export * from "./end/endScore";
 export type { End } from "./end/readEnds";

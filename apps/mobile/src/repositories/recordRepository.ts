@@ -40,6 +40,10 @@ export function listSharedRecords(reader: SqlReader): Promise<SyncRecord[]> {
   return selectRecords(reader, "game_id IS NULL", []);
 }
 
+export function loadRecords(reader: SqlReader, ids: string[]): Promise<SyncRecord[]> {
+  return selectRecords(reader, "id IN (SELECT value FROM json_each(?))", [JSON.stringify(ids)]);
+}
+
 export async function loadGameRecords(
   reader: SqlReader,
   gameIds: string[],

@@ -8,6 +8,7 @@ import {
 import type { Transaction } from "../db/database";
 import { refreshGameReferences, rewriteGameSummaries } from "./gameSummaryWriter";
 import type { LocalStore, StoreChanges } from "./localStore";
+import { mapInBatches, type ProgressListener } from "./mapInBatches";
 import { loadRecordVersions, replaceRecords } from "./recordRepository";
 
 async function storeRecords(
@@ -33,6 +34,26 @@ function queueRecords(transaction: Transaction, records: SyncRecord[]): Promise<
   );
 }
 
+function combineChanges(changesList: StoreChanges[]): StoreChanges {
+  return {
+    gameIds: [...new Set(changesList.flatMap((changes) => changes.gameIds))],
+    hasHistoryChanges: changesList.some((changes) => changes.hasHistoryChanges),
+    hasSharedChanges: changesList.some((changes) => changes.hasSharedChanges),
+  };
+}
+
+async function queueAndStoreRecords(
+  transaction: Transaction,
+  records: SyncRecord[],
+  onProgress?: ProgressListener,
+): Promise<StoreChanges> {
+  async function saveBatch(batch: SyncRecord[]): Promise<StoreChanges> {
+    await queueRecords(transaction, batch);
+    return storeRecords(transaction, batch);
+  }
+  return combineChanges(await mapInBatches(records, saveBatch, { onProgress }));
+}
+
 /**
  * The one path of a local write. `runCommand` reads what it needs and returns the changed records;
  * they are stored, summarized and queued in the same transaction, or not at all.
@@ -40,12 +61,12 @@ function queueRecords(transaction: Transaction, records: SyncRecord[]): Promise<
 export async function saveRecords<Records extends SyncRecord[]>(
   store: LocalStore,
   runCommand: (transaction: Transaction, context: CommandContext) => Records | Promise<Records>,
+  onProgress?: ProgressListener,
 ): Promise<Records> {
   const { deviceId, createId, clock } = store;
   const { records, changes } = await store.database.runTransaction(async (transaction) => {
     const records = await runCommand(transaction, { now: clock.getTime(), deviceId, createId });
-    await queueRecords(transaction, records);
-    return { records, changes: await storeRecords(transaction, records) };
+    return { records, changes: await queueAndStoreRecords(transaction, records, onProgress) };
   });
   store.publishCommit(changes, "local");
   return records;

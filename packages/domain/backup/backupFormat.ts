@@ -1,0 +1,36 @@
+import type { GameRecords } from "../game/gameRecords";
+import { RECORD_FORMAT_VERSION } from "../record/fieldSchemas";
+import type { SyncRecord } from "../record/syncRecord";
+
+export const BACKUP_FORMAT_NAME = "shotstone-backup";
+
+/** What a UTF-8 decoder substitutes for invalid bytes. */
+export const REPLACEMENT_CHARACTER = "\uFFFD";
+
+/**
+ * True for the tombstone of a game, its details, a season or a league, which a backup omits and a
+ * restore reverts. The tombstone of an end or a shot is a correction, and merges like any edit.
+ */
+export function isDeletion({ deleted, recordType }: SyncRecord): boolean {
+  return deleted && recordType !== "end" && recordType !== "shot";
+}
+
+/** The `game` record is last, so that the upload after a restore sends it after its ends. */
+export function selectBackupRecords({ game, details, ends, shots }: GameRecords): SyncRecord[] {
+  if (game.deleted) return [];
+  return [...ends, ...shots, ...(details ? [details] : []), game];
+}
+
+/** Returns one line of JSON per record, without the deletions. */
+export function serializeBackupRecords(records: SyncRecord[]): string[] {
+  // Escaping a user's own U+FFFD lets the reader treat a literal one as a decoding error.
+  return records
+    .filter((record) => !isDeletion(record))
+    .map((record) => JSON.stringify(record).replaceAll(REPLACEMENT_CHARACTER, "\\ufffd"));
+}
+
+/** Joins the output of `serializeBackupRecords`, which a caller may produce in batches. */
+export function formatBackup(recordLines: string[], createdAt: string): string {
+  const header = `"format":"${BACKUP_FORMAT_NAME}","formatVersion":${RECORD_FORMAT_VERSION}`;
+  return `{${header},"createdAt":"${createdAt}","records":[\n${recordLines.join(",\n")}\n]}\n`;
+}
