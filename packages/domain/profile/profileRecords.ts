@@ -10,6 +10,12 @@ export const WATCH_SETTINGS_ID = "00000000-0000-4000-8000-000000000003";
 export const MIN_BUTTON_SCALE = 1;
 export const MAX_BUTTON_SCALE = 1.6;
 
+export const profileSchema = z.object({
+  displayName: textSchema,
+  club: textSchema,
+  team: textSchema,
+});
+
 export const profileRecordSchema = recordHeaderSchema.extend({
   recordType: z.literal("profile"),
   id: z.literal(PROFILE_ID),
@@ -36,7 +42,7 @@ export type ProfileRecord = z.infer<typeof profileRecordSchema>;
 export type ProfileDetailsRecord = z.infer<typeof profileDetailsRecordSchema>;
 export type WatchSettingsRecord = z.infer<typeof watchSettingsRecordSchema>;
 
-export type Profile = RecordFields<ProfileRecord> & RecordFields<ProfileDetailsRecord>;
+export type Profile = z.infer<typeof profileSchema>;
 export type WatchSettings = RecordFields<WatchSettingsRecord>;
 
 /** The profile travels as two records, so that a watch that edits the name keeps club and team. */

@@ -5,12 +5,15 @@ import {
 } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 
+import { AboutScreen } from "../components/about/AboutScreen";
+import { RestoreScreen } from "../components/backup/RestoreScreen";
 import { Toast } from "../components/common";
 import { GameDetailsScreen } from "../components/details/GameDetailsScreen";
 import { RecapScreen } from "../components/recap/RecapScreen";
 import { LeagueFormScreen } from "../components/seasons/LeagueFormScreen";
 import { SeasonFormScreen } from "../components/seasons/SeasonFormScreen";
 import { SeasonsScreen } from "../components/seasons/SeasonsScreen";
+import { ProfileScreen } from "../components/settings/ProfileScreen";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../theme";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -45,10 +48,13 @@ export function StackNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Recap" component={RecapScreen} />
       <Stack.Screen name="Seasons" component={SeasonsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="Restore" component={RestoreScreen} />
       <Stack.Group screenOptions={{ presentation: "modal", headerBackVisible: false }}>
         <Stack.Screen name="GameDetails" component={GameDetailsScreen} />
         <Stack.Screen name="SeasonForm" component={SeasonFormScreen} />
         <Stack.Screen name="LeagueForm" component={LeagueFormScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -3,7 +3,8 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "../services/ServicesContext";
 
 /** The switches that this device remembers. Each is off until it is first set. */
-export type PreferenceKey = "hasSeenWelcome" | "isOpponentHidden" | "isPlayerNameHidden";
+export type PreferenceKey =
+  "hasSeenWelcome" | "wasUnlocked" | "isOpponentHidden" | "isPlayerNameHidden";
 
 type Preference = {
   /** Undefined until the stored value has been read. */

@@ -4,6 +4,7 @@ import { RootNavigator } from "../../navigation/RootNavigator";
 import { useServices } from "../../services/ServicesContext";
 import { useAppFonts } from "../../theme";
 import { FatalErrorScreen } from "./FatalErrorScreen";
+import { StartupGate } from "./StartupGate";
 import { useFailedWriteToast } from "./useFailedWriteToast";
 import { useHideSplashScreen } from "./useHideSplashScreen";
 
@@ -18,7 +19,9 @@ export function AppContent() {
   if (!device) return null;
   return (
     <DeviceProvider device={device}>
-      <RootNavigator />
+      <StartupGate>
+        <RootNavigator />
+      </StartupGate>
     </DeviceProvider>
   );
 }
