@@ -8,8 +8,12 @@ import type { ReactNode } from "react";
 import { AboutScreen } from "../components/about/AboutScreen";
 import { RestoreScreen } from "../components/backup/RestoreScreen";
 import { Toast } from "../components/common";
+import { AddPastGameScreen } from "../components/corrections/AddPastGameScreen";
+import { EditGameScreen } from "../components/corrections/EditGameScreen";
 import { GameDetailsScreen } from "../components/details/GameDetailsScreen";
 import { RecapScreen } from "../components/recap/RecapScreen";
+import { KeepScoreScreen } from "../components/scoring/KeepScoreScreen";
+import { StartGameScreen } from "../components/scoring/StartGameScreen";
 import { LeagueFormScreen } from "../components/seasons/LeagueFormScreen";
 import { SeasonFormScreen } from "../components/seasons/SeasonFormScreen";
 import { SeasonsScreen } from "../components/seasons/SeasonsScreen";
@@ -47,6 +51,9 @@ export function StackNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="StartGame" component={StartGameScreen} />
+      <Stack.Screen name="KeepScore" component={KeepScoreScreen} />
+      <Stack.Screen name="EditGame" component={EditGameScreen} />
       <Stack.Screen name="Seasons" component={SeasonsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="Restore" component={RestoreScreen} />
@@ -55,6 +62,7 @@ export function StackNavigator() {
         <Stack.Screen name="SeasonForm" component={SeasonFormScreen} />
         <Stack.Screen name="LeagueForm" component={LeagueFormScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="AddPastGame" component={AddPastGameScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

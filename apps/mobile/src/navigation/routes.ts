@@ -23,7 +23,7 @@ export type StackParamList = {
   EditGame: { gameId: string };
   AddPastGame: undefined;
   StartGame: undefined;
-  KeepScore: undefined;
+  KeepScore: { gameId: string };
   Share: { gameId: string } | { cardFilter: CardFilter };
   Seasons: undefined;
   /** The values that the form opens with. `id` is null for a new season or league. */

@@ -5,6 +5,7 @@ export * from "./Chip";
 export * from "./Columns";
 export * from "./ConfirmDialog";
 export * from "./DateField";
+export * from "./DoubleTapGuard";
 export * from "./EmptyState";
 export * from "./ErrorState";
 export * from "./FadeIn";

@@ -4,6 +4,8 @@ export * from "./DeleteGameDialog";
 export * from "./EndCard";
 export * from "./formatFinishQuestion";
 export * from "./formatRecord";
+export * from "./GameClocks";
+export * from "./GameLoader";
 export * from "./GameNotFound";
 export * from "./GameRow";
 export * from "./HammerCard";

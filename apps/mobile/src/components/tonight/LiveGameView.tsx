@@ -32,7 +32,7 @@ export function LiveGameView({ game }: { game: Game }) {
             <Button
               icon={Play}
               label={t("continueScoring")}
-              onPress={() => navigation.navigate("KeepScore")}
+              onPress={() => navigation.navigate("KeepScore", { gameId: game.id })}
             />
           )}
           <IdleGameNotice key={game.id} game={game} />

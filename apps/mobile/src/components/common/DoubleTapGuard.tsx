@@ -1,0 +1,27 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { View } from "react-native";
+
+const DOUBLE_TAP_TIMEOUT_MS = 300;
+
+type DoubleTapGuardProps = {
+  /** Identifies the current controls. A new value restarts the timeout. */
+  contentKey?: string;
+  className?: string;
+  children: ReactNode;
+};
+
+/**
+ * Ignores touches briefly after it mounts and after `contentKey` changes, so that the second tap
+ * of a double tap cannot press a control that has just appeared under the finger.
+ */
+export function DoubleTapGuard({ contentKey = "", className = "", children }: DoubleTapGuardProps) {
+  const [enabledKey, setEnabledKey] = useState<string | null>(null);
+  const touchClassName = enabledKey === contentKey ? "" : "pointer-events-none";
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setEnabledKey(contentKey), DOUBLE_TAP_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [contentKey]);
+
+  return <View className={`${touchClassName} ${className}`}>{children}</View>;
+}

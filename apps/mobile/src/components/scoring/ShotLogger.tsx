@@ -1,0 +1,53 @@
+import { useIsFocused } from "@react-navigation/native";
+import { type Game, summarizeGame } from "@shotstone/domain";
+import { useKeepAwake } from "expo-keep-awake";
+import { View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { useFontScale, useIsTablet } from "../../theme";
+import { DoubleTapGuard } from "../common";
+import { EndCard, Scoreboard, ShootingCard } from "../game";
+import { CompactScoreboard } from "./CompactScoreboard";
+import { ScoringPromptSheet } from "./ScoringPromptSheet";
+import { ScoringToolbar } from "./ScoringToolbar";
+import { ShotChoiceGrid } from "./ShotChoiceGrid";
+import { ShotStepHeader } from "./ShotStepHeader";
+import { useScoring } from "./useScoring";
+
+/** Below this window height, at a font scale of 1, the linescore would push buttons off screen. */
+const FULL_SCOREBOARD_MIN_HEIGHT = 760;
+
+function KeepAwake() {
+  // Releasing the lock rejects on Android if the activity has already been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function ShotLogger({ game }: { game: Game }) {
+  const scoring = useScoring(game);
+  const isFocused = useIsFocused();
+  const isTablet = useIsTablet();
+  const isCompact = useSafeAreaFrame().height / useFontScale() < FULL_SCOREBOARD_MIN_HEIGHT;
+
+  return (
+    <View className={isTablet ? "grow flex-row gap-4" : "grow gap-2"}>
+      <View className={isTablet ? "flex-1 gap-3" : ""}>
+        {isCompact && !isTablet ? <CompactScoreboard game={game} /> : <Scoreboard game={game} />}
+        {isTablet && game.openEnd && <EndCard end={game.openEnd} isOpen />}
+        {isTablet && <ShootingCard counts={summarizeGame(game)} />}
+      </View>
+      <DoubleTapGuard
+        contentKey={scoring.controlsKey}
+        className={isTablet ? "flex-1 gap-2.5" : "grow gap-2.5"}
+      >
+        <View className="-mb-1 min-h-11 justify-center">
+          <ShotStepHeader game={game} scoring={scoring} />
+        </View>
+        <ShotChoiceGrid shotEntry={scoring.shotEntry} isCompact={isCompact} />
+        <ScoringToolbar gameId={game.id} scoring={scoring} />
+      </DoubleTapGuard>
+      {isFocused && <ScoringPromptSheet game={game} scoring={scoring} />}
+      {isFocused && <KeepAwake />}
+    </View>
+  );
+}
