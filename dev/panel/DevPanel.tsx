@@ -3,6 +3,7 @@ import { useOpenDevice } from "@shotstone/mobile/src/device/useOpenDevice";
 import { useState } from "react";
 
 import type { DevEnvironment } from "../environment/createDevEnvironment";
+import { WatchSimulator } from "../watch/WatchSimulator";
 import { CloudControls } from "./CloudControls";
 import { DevPanelButton } from "./DevPanelButton";
 import { DevPanelFrame } from "./DevPanelFrame";
@@ -19,6 +20,7 @@ export function DevPanel({ environment }: { environment: DevEnvironment }) {
     <DeviceProvider device={watchDevice}>
       {isOpen ? (
         <DevPanelFrame onClose={() => setIsOpen(false)}>
+          <WatchSimulator environment={environment} />
           <ScenarioControls scenarioName={environment.scenarioName} />
           <CloudControls environment={environment} />
           <PurchaseControls purchases={environment.purchases} />

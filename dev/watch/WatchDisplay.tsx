@@ -1,0 +1,34 @@
+import { useFailedWriteToast } from "@shotstone/mobile/src/components/app/useFailedWriteToast";
+import { useDevice } from "@shotstone/mobile/src/device/DeviceProvider";
+import { useTonightGames } from "@shotstone/mobile/src/queries/gameQueries";
+import { useWatchSettings } from "@shotstone/mobile/src/queries/profileQueries";
+import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+
+import { LiveGamePages } from "./game/LiveGamePages";
+import { HomePage } from "./home/HomePage";
+import { SyncQuestionPage } from "./home/SyncQuestionPage";
+import { WatchFace } from "./WatchFace";
+import { useSyncQuestion } from "./watchQueries";
+
+type WatchDisplayProps = {
+  storage: KeyValueStorage;
+  isFaceVisible: boolean;
+  onOpenApp: () => void;
+};
+
+export function WatchDisplay({ storage, isFaceVisible, onOpenApp }: WatchDisplayProps) {
+  const { store, queryClient } = useDevice();
+  const { isAnswered, saveAnswer } = useSyncQuestion(storage);
+  const { data: settings } = useWatchSettings();
+  const { data: games } = useTonightGames();
+  useFailedWriteToast(queryClient);
+
+  if (!settings || !games || isAnswered === undefined) return null;
+
+  const game = games.featuredGame;
+  const liveGame = game?.status === "live" && game.scoringDeviceId === store.deviceId ? game : null;
+  if (isFaceVisible) return <WatchFace game={liveGame} onOpenApp={onOpenApp} />;
+  if (!isAnswered) return <SyncQuestionPage onAnswer={saveAnswer} />;
+  if (liveGame) return <LiveGamePages key={liveGame.id} game={liveGame} settings={settings} />;
+  return <HomePage settings={settings} />;
+}

@@ -1,0 +1,30 @@
+import type { Game } from "@shotstone/domain";
+import { DoubleTapGuard } from "@shotstone/mobile/src/components/common";
+import type { Scoring } from "@shotstone/mobile/src/components/scoring/useScoring";
+
+import { useButtonScale } from "../settings/useButtonScale";
+import { LoggerHeader } from "./LoggerHeader";
+import { LoggerToolbar } from "./LoggerToolbar";
+import { ShotChoiceRows } from "./ShotChoiceRows";
+
+const COLLAPSED_HEADER_SCALE = 1.2;
+const COLLAPSED_TOOLBAR_SCALE = 1.4;
+
+type LoggerPageProps = { game: Game; scoring: Scoring; onOpenMenu: () => void };
+
+export function LoggerPage({ game, scoring, onOpenMenu }: LoggerPageProps) {
+  const { scale } = useButtonScale();
+
+  return (
+    <DoubleTapGuard contentKey={scoring.controlsKey} className="flex-1 gap-[5px]">
+      <LoggerHeader
+        game={game}
+        stoneWarning={scoring.stoneWarning}
+        isCollapsed={scale >= COLLAPSED_HEADER_SCALE}
+        onPress={onOpenMenu}
+      />
+      <ShotChoiceRows shotEntry={scoring.shotEntry} />
+      <LoggerToolbar scoring={scoring} isCollapsed={scale >= COLLAPSED_TOOLBAR_SCALE} />
+    </DoubleTapGuard>
+  );
+}

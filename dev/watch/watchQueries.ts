@@ -1,0 +1,69 @@
+import type { GameSummary, WatchSettings } from "@shotstone/domain";
+import { useDevice } from "@shotstone/mobile/src/device/DeviceProvider";
+import type { Device } from "@shotstone/mobile/src/device/openDevice";
+import type { PreferenceKey } from "@shotstone/mobile/src/queries/usePreference";
+import { listLatestGames } from "@shotstone/mobile/src/repositories/gameSummaryRepository";
+import type { LocalStore } from "@shotstone/mobile/src/repositories/localStore";
+import {
+  updateProfile,
+  updateWatchSettings,
+} from "@shotstone/mobile/src/repositories/profileRepository";
+import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+} from "@tanstack/react-query";
+
+const SYNC_QUESTION_KEY: PreferenceKey = "hasSeenWelcome";
+
+/** Until its first pull a watch stamps settings with the epoch, so that those in the cloud win. */
+function getSettingsStore({ store, syncService }: Device): LocalStore {
+  const hasPulled = syncService.getState().lastSyncAt !== null;
+  return hasPulled ? store : { ...store, clock: { getTime: () => 0 } };
+}
+
+export function useUpdateWatchSettings(): UseMutationResult<void, Error, Partial<WatchSettings>> {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: (changes) => updateWatchSettings(getSettingsStore(device), changes),
+  });
+}
+
+export function useUpdateDisplayName(): UseMutationResult<void, Error, string> {
+  const device = useDevice();
+  return useMutation({
+    mutationFn: (displayName) => updateProfile(getSettingsStore(device), { displayName }),
+  });
+}
+
+export function useLastGame(): UseQueryResult<GameSummary | null> {
+  const { store } = useDevice();
+  return useQuery({
+    queryKey: ["history", "lastGame"],
+    queryFn: async () => (await listLatestGames(store, {}, 1))[0] ?? null,
+  });
+}
+
+type SyncQuestion = {
+  /** Undefined until the stored answer has been read. */
+  isAnswered: boolean | undefined;
+  saveAnswer(shouldSync: boolean): void;
+};
+
+export function useSyncQuestion(storage: KeyValueStorage): SyncQuestion {
+  const { syncService } = useDevice();
+  const { data: isAnswered, refetch } = useQuery({
+    queryKey: ["external", SYNC_QUESTION_KEY],
+    queryFn: async () => (await storage.getItem(SYNC_QUESTION_KEY)) !== null,
+  });
+  const { mutate: saveAnswer } = useMutation({
+    async mutationFn(shouldSync: boolean) {
+      if (shouldSync) void syncService.enable();
+      await storage.setItem(SYNC_QUESTION_KEY, "true");
+    },
+    onSuccess: () => refetch(),
+  });
+  return { isAnswered, saveAnswer };
+}
