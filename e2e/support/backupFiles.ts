@@ -16,6 +16,12 @@ export async function saveBackup(page: Page): Promise<string> {
   return exportFile(page, "Save a backup");
 }
 
+/** Discards all data and passes the welcome screen with sync off. */
+export async function openFreshInstall(page: Page): Promise<void> {
+  await page.goto("/?scenario=firstLaunch");
+  await page.getByRole("button", { name: "Not now" }).click();
+}
+
 export async function openRestoreScreen(page: Page): Promise<void> {
   await openTab(page, "Settings");
   await page.getByRole("button", { name: "Restore from a backup" }).click();
