@@ -4,6 +4,9 @@ import type { SyncRecord } from "../record/syncRecord";
 
 export const BACKUP_FORMAT_NAME = "shotstone-backup";
 
+/** The first characters of a backup as the app writes it. */
+export const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT_NAME}"`;
+
 /** What a UTF-8 decoder substitutes for invalid bytes. */
 export const REPLACEMENT_CHARACTER = "\uFFFD";
 
@@ -31,6 +34,6 @@ export function serializeBackupRecords(records: SyncRecord[]): string[] {
 
 /** Joins the output of `serializeBackupRecords`, which a caller may produce in batches. */
 export function formatBackup(recordLines: string[], createdAt: string): string {
-  const header = `"format":"${BACKUP_FORMAT_NAME}","formatVersion":${RECORD_FORMAT_VERSION}`;
-  return `{${header},"createdAt":"${createdAt}","records":[\n${recordLines.join(",\n")}\n]}\n`;
+  const header = `${BACKUP_PREFIX},"formatVersion":${RECORD_FORMAT_VERSION}`;
+  return `${header},"createdAt":"${createdAt}","records":[\n${recordLines.join(",\n")}\n]}\n`;
 }

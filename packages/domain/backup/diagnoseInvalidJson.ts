@@ -1,5 +1,5 @@
 import type { BackupErrorCode } from "./backupError";
-import { BACKUP_FORMAT_NAME } from "./backupFormat";
+import { BACKUP_FORMAT_NAME, BACKUP_PREFIX } from "./backupFormat";
 
 /** The number of characters examined at each end of the text. */
 const SAMPLE_LENGTH = 1000;
@@ -10,6 +10,7 @@ const CSV_HEADER_PATTERN = /^("?[\wÀ-ÿ ]{1,30}"?[,;\t](?! )){2}/;
 /** Returns the most specific cause for trimmed `text` that `JSON.parse` has rejected. */
 export function diagnoseInvalidJson(text: string): BackupErrorCode {
   if (text === "") return "empty";
+  if (BACKUP_PREFIX.startsWith(text)) return "truncated";
 
   const head = text.slice(0, SAMPLE_LENGTH);
   if (head.includes(BACKUP_FORMAT_NAME)) {
