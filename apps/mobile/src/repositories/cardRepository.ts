@@ -9,13 +9,10 @@ import {
   type GameSplit,
   type GameSummary,
   listFormatOptions,
-  listSeasonLeagues,
   type Position,
   type PracticeFocus,
   type PreviousSeason,
   type Profile,
-  resolveCardFilter,
-  type SeasonsAndLeagues,
   type ShootingTrend,
   type Side,
   splitByFirstHammer,
@@ -34,9 +31,11 @@ const LATEST_GAME_COUNT = 5;
 export type SeasonChange = { previousSeasonName: string; percentChange: number };
 
 export type PlayerCard = {
-  /** The filter that was applied: every field is null or one of `options`. */
+  /** The requested filter, without a deleted season or league or a format that is not offered. */
   filter: CardFilter;
-  options: SeasonsAndLeagues & { gameFormats: readonly GameFormat[] };
+  seasonName: string | null;
+  leagueName: string | null;
+  formatOptions: readonly GameFormat[];
   profile: Profile;
   counts: GameCounts;
   /** Newest first. */
@@ -68,23 +67,24 @@ export async function getCard(
   requestedFilter: CardFilter | null,
 ): Promise<PlayerCard> {
   const seasonsAndLeagues = await loadSeasonsAndLeagues(store.database);
-  const { gameFormat: requestedFormat, ...references } = resolveCardFilter(
-    requestedFilter ?? (await getLatestSeasonFilter(store)),
-    seasonsAndLeagues,
-  );
+  const selection = requestedFilter ?? (await getLatestSeasonFilter(store));
+  const season = seasonsAndLeagues.seasons.find(({ id }) => id === selection.seasonId);
+  const league = seasonsAndLeagues.leagues.find(({ id }) => id === selection.leagueId);
+  const references = { seasonId: season?.id ?? null, leagueId: league?.id ?? null };
 
   const allGroups = await listGameGroups(store, references);
-  const gameFormats = listFormatOptions(allGroups);
-  const gameFormat = gameFormats.find((format) => format === requestedFormat) ?? null;
+  const formatOptions = listFormatOptions(allGroups);
+  const gameFormat = formatOptions.find((format) => format === selection.gameFormat) ?? null;
   const groups = allGroups.filter((group) => !gameFormat || group.gameFormat === gameFormat);
 
   const filter = { ...references, gameFormat };
   const counts = sumGameCounts(groups);
   const previousSeason = findPreviousSeason(filter, seasonsAndLeagues);
-  const { seasons, leagues } = seasonsAndLeagues;
   return {
     filter,
-    options: { seasons, leagues: listSeasonLeagues(leagues, filter.seasonId), gameFormats },
+    seasonName: season?.name ?? null,
+    leagueName: league?.name ?? null,
+    formatOptions,
     profile: await getProfile(store),
     counts,
     latestGames: await listLatestGames(store, filter, LATEST_GAME_COUNT),
