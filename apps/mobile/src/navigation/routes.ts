@@ -1,18 +1,13 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { LeagueInput, SeasonInput } from "@shotstone/domain";
-
-type CardFilter = {
-  seasonId: string | null;
-  leagueId: string | null;
-  gameFormat: "fours" | "doubles" | null;
-};
+import type { CardFilter, LeagueInput, SeasonInput } from "@shotstone/domain";
 
 export type TabParamList = {
   Tonight: undefined;
   Games: undefined;
-  Card: { seasonId?: string; leagueId?: string } | undefined;
+  /** Without params the card opens on the latest season. An omitted field does not filter. */
+  Card: Partial<CardFilter> | undefined;
   Settings: undefined;
 };
 

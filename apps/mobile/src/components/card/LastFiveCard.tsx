@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import type { GameSummary } from "@shotstone/domain";
+import { useFormatters, useTranslation } from "@shotstone/i18n";
+import { Pressable, View } from "react-native";
+
+import { Card, Text } from "../common";
+import { ResultBadge } from "../game";
+
+function GameButton({ game }: { game: GameSummary }) {
+  const { t } = useTranslation("game");
+  const navigation = useNavigation();
+  const score = `${game.pointsFor}–${game.pointsAgainst}`;
+  const date = useFormatters().formatLongDate(game.startedAt);
+  const labelParts = [`${t(`result.${game.result}`)} ${score}`, game.opponent, date];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={labelParts.filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("Recap", { gameId: game.id })}
+      className="w-1/5 items-center gap-1 active:opacity-60"
+    >
+      <ResultBadge result={game.result} />
+      <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+        {score}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function LastFiveCard({ games }: { games: GameSummary[] }) {
+  const { t } = useTranslation("card");
+
+  return (
+    <Card
+      title={t("lastFive.title")}
+      trailing={games.length > 1 && <Text variant="caption">{t("lastFive.order")}</Text>}
+    >
+      <View className="-mx-2 flex-row">
+        {games.map((game) => (
+          <GameButton key={game.id} game={game} />
+        ))}
+      </View>
+    </Card>
+  );
+}
