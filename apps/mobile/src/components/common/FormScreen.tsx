@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ConfirmDialog } from "./ConfirmDialog";
 import { HeaderButton } from "./HeaderButton";
 import { StackHeader } from "./StackHeader";
+import { useExclusiveAction } from "./useExclusiveAction";
 
 /** Leaves room above the keyboard for the focused field's error or suggestions. */
 const KEYBOARD_BOTTOM_OFFSET = 88;
@@ -44,13 +45,10 @@ export function FormScreen<Input extends FieldValues, Output>({
     if (isSubmitSuccessful) leaveScreen();
   }, [isSubmitSuccessful]);
 
-  function submitForm(): void {
+  const submitForm = useExclusiveAction<void>(() => {
     Keyboard.dismiss();
-    // The failed mutation has already been reported in a toast.
-    form
-      .handleSubmit(onSubmit)()
-      .catch(() => undefined);
-  }
+    return form.handleSubmit(onSubmit)();
+  });
 
   function cancelForm(): void {
     if (navigation.isFocused()) navigation.goBack();

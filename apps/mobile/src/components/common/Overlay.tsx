@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { ThemeScope } from "../../theme";
+import { DoubleTapGuard } from "./DoubleTapGuard";
 import { FadeIn } from "./FadeIn";
 import { Toast } from "./Toast";
 
@@ -33,27 +34,29 @@ export function Overlay({ label, placement, maxWidth, onClose, children }: Overl
       onRequestClose={onClose}
     >
       <ThemeScope className="flex-1" onAccessibilityEscape={onClose}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View
-            className={`flex-1 items-center ${isCentered ? "justify-center px-5 pb-6" : "justify-end"}`}
-            style={{ paddingTop: insets.top + 24 }}
-          >
-            <FadeIn style={StyleSheet.absoluteFill}>
-              <Pressable
-                accessible={false}
-                tabIndex={-1}
-                onPress={onClose}
-                className="flex-1 bg-black/60"
-              />
-            </FadeIn>
-            <FadeIn
-              offsetY={isCentered ? 12 : 120}
-              style={{ width: "100%", maxWidth, flexShrink: 1 }}
+        <DoubleTapGuard className="flex-1">
+          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <View
+              className={`flex-1 items-center ${isCentered ? "justify-center px-5 pb-6" : "justify-end"}`}
+              style={{ paddingTop: insets.top + 24 }}
             >
-              {children}
-            </FadeIn>
-          </View>
-        </KeyboardAvoidingView>
+              <FadeIn style={StyleSheet.absoluteFill}>
+                <Pressable
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={onClose}
+                  className="flex-1 bg-black/60"
+                />
+              </FadeIn>
+              <FadeIn
+                offsetY={isCentered ? 12 : 120}
+                style={{ width: "100%", maxWidth, flexShrink: 1 }}
+              >
+                {children}
+              </FadeIn>
+            </View>
+          </KeyboardAvoidingView>
+        </DoubleTapGuard>
         <Toast isErrorOnly />
       </ThemeScope>
     </Modal>

@@ -54,7 +54,7 @@ export function Screen({
         <View
           className={`min-h-16 flex-row items-center justify-between gap-3 pt-3 pr-4 pb-1 pl-5 ${columnClassName}`}
         >
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" className="shrink-0">
             {title}
           </Text>
           <View className="shrink flex-row items-center">{trailing}</View>

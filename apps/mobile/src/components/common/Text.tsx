@@ -28,6 +28,7 @@ export function Text({
   weight = TEXT_VARIANTS[variant].weight,
   size = TEXT_VARIANTS[variant].size,
   color = variant === "secondary" || variant === "caption" ? "textSecondary" : "text",
+  className = "",
   style,
   ...textProps
 }: TextProps) {
@@ -40,6 +41,7 @@ export function Text({
       allowFontScaling={scaleLimit > 1}
       maxFontSizeMultiplier={isLarge ? Math.min(scaleLimit, LARGE_TEXT_SCALE_LIMIT) : scaleLimit}
       {...textProps}
+      className={`min-w-0 ${className}`}
       style={[
         {
           color: colors[color],

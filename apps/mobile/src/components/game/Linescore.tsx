@@ -15,6 +15,7 @@ import { Text } from "../common";
 import { describeEndOutcome } from "./describeEndOutcome";
 
 // At a font scale of 1, ten ends fit between the pinned columns on a 320 pt screen.
+const MAX_FITTING_END_COUNT = 10;
 const MIN_END_WIDTH = 18.5;
 const ROW_HEIGHT = 40;
 
@@ -135,7 +136,7 @@ export function Linescore({ game }: { game: Game }) {
         accessible
         role="img"
         aria-label={t("linescore.totalLabel", game.score)}
-        className="min-w-[13%]"
+        className={`min-w-[13%] ${columns.length > MAX_FITTING_END_COUNT ? "border-white/20 border-l" : ""}`}
       >
         <Column
           heading={t("linescore.total")}

@@ -8,6 +8,7 @@ import { FontScaleLimit } from "../../theme";
 import { FadeIn, Text } from "../common";
 import { MomentumPlot, type PlottedPoint } from "./MomentumPlot";
 
+const MAX_LABEL_COUNT = 11;
 const LABEL_WIDTH = 32;
 const LABEL_HEIGHT = 16;
 const TOP_MARGIN = 22;
@@ -50,7 +51,11 @@ export function MomentumChart({ game, height = 124 }: { game: Game; height?: num
   const momentum = calculateMomentum(game);
   const differences = momentum.map((point) => point.scoreDifference);
   const endCount = Math.max(game.ends.length, game.status === "live" ? game.plannedEnds : 1);
-  const endNumbers = Array.from({ length: endCount }, (_, index) => index + 1);
+  const labelStep = Math.ceil(endCount / MAX_LABEL_COUNT);
+  const endNumbers = Array.from(
+    { length: Math.floor(endCount / labelStep) },
+    (_, index) => (index + 1) * labelStep,
+  );
 
   const scaleX = scaleLinear([0, endCount], [2, width - LABEL_WIDTH / 2]);
   const scaleY = scaleLinear(

@@ -21,7 +21,6 @@ type SeasonRowProps = { gamePercent: number; seasonPercent: number; seasonName: 
 function SeasonRow({ gamePercent, seasonPercent, seasonName }: SeasonRowProps) {
   const { t } = useTranslation("recap");
   const { formatPercent } = useFormatters();
-  const count = Math.abs(gamePercent - seasonPercent);
   const subtitle = t("comparison.seasonDetail", {
     gamePercent: formatPercent(gamePercent),
     seasonPercent: formatPercent(seasonPercent),
@@ -33,15 +32,13 @@ function SeasonRow({ gamePercent, seasonPercent, seasonName }: SeasonRowProps) {
       <ListRow
         icon={TrendingUp}
         iconColor="accent"
-        title={t("comparison.above", { count })}
+        title={t("comparison.above")}
         subtitle={subtitle}
       />
     );
   }
   if (gamePercent < seasonPercent) {
-    return (
-      <ListRow icon={TrendingDown} title={t("comparison.below", { count })} subtitle={subtitle} />
-    );
+    return <ListRow icon={TrendingDown} title={t("comparison.below")} subtitle={subtitle} />;
   }
   return <ListRow icon={Equal} title={t("comparison.equal")} subtitle={subtitle} />;
 }

@@ -3,8 +3,9 @@ import { useTranslation } from "@shotstone/i18n";
 import { useGame } from "../../queries/gameQueries";
 import { LayoutFrame } from "../../theme";
 import { Screen } from "../common";
+import { GameLoader } from "../game";
 import { RecapActions } from "./RecapActions";
-import { RecapBody } from "./RecapBody";
+import { RecapContent } from "./RecapContent";
 
 /** The recap beside the Games list on a tablet. It fills the rest of its row. */
 export function RecapPane({ gameId, onDeleted }: { gameId: string; onDeleted?: () => void }) {
@@ -19,7 +20,9 @@ export function RecapPane({ gameId, onDeleted }: { gameId: string; onDeleted?: (
         trailing={game && <RecapActions game={game} />}
         width="wide"
       >
-        <RecapBody gameId={gameId} onDeleted={onDeleted} />
+        <GameLoader gameId={gameId}>
+          {(loadedGame) => <RecapContent game={loadedGame} onDeleted={onDeleted} />}
+        </GameLoader>
       </Screen>
     </LayoutFrame>
   );

@@ -3,8 +3,9 @@ import { useTranslation } from "@shotstone/i18n";
 import type { StackScreenProps } from "../../navigation/routes";
 import { useGame } from "../../queries/gameQueries";
 import { Screen, StackHeader } from "../common";
+import { GameLoader } from "../game";
 import { RecapActions } from "./RecapActions";
-import { RecapBody } from "./RecapBody";
+import { RecapContent } from "./RecapContent";
 
 export function RecapScreen({ route, navigation }: StackScreenProps<"Recap">) {
   const { t } = useTranslation("recap");
@@ -14,7 +15,9 @@ export function RecapScreen({ route, navigation }: StackScreenProps<"Recap">) {
   return (
     <Screen width="wide">
       <StackHeader title={t("title")} trailing={game && <RecapActions game={game} />} />
-      <RecapBody gameId={gameId} onDeleted={navigation.goBack} />
+      <GameLoader gameId={gameId}>
+        {(loadedGame) => <RecapContent game={loadedGame} onDeleted={navigation.goBack} />}
+      </GameLoader>
     </Screen>
   );
 }
