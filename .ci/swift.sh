@@ -29,6 +29,8 @@ create_swift_root() {
 }
 
 check_swift() {
+  # Files that import Apple's frameworks can only be parsed.
+  git ls-files -z '*.swift' | xargs -0 swift -frontend -parse
   npm run lint:swift
   npm run test:swift
   npm run test:swift-interoperability

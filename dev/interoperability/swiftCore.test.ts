@@ -1,0 +1,3 @@
+import { describeInteroperability } from "./testing/describeInteroperability";
+
+describeInteroperability("Swift core", "npm run test:swift -- --filter InteroperabilityTests");
