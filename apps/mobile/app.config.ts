@@ -64,6 +64,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    "@bacons/apple-targets",
+    "./plugins/withWatchCore",
     ["expo-localization", { supportedLocales: ["en", "fr"] }],
     [
       "expo-splash-screen",
