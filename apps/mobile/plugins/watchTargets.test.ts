@@ -3,22 +3,17 @@ import { join } from "node:path";
 
 import { XcodeProject } from "@bacons/xcode";
 import plist from "@expo/plist";
-import { afterAll, beforeAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test } from "vitest";
 
 import { runPrebuild } from "../testing/runPrebuild";
 
-let prebuild;
-let project;
+const prebuild = await runPrebuild("ios", {
+  SHOTSTONE_BUNDLE_ID: "ca.club.shotstone",
+  SHOTSTONE_APPLE_TEAM_ID: "TEAM123456",
+});
+const project = XcodeProject.open(resolveProjectPath("Shotstone.xcodeproj/project.pbxproj"));
 
-beforeAll(async () => {
-  prebuild = await runPrebuild("ios", {
-    SHOTSTONE_BUNDLE_ID: "ca.club.shotstone",
-    SHOTSTONE_APPLE_TEAM_ID: "TEAM123456",
-  });
-  project = XcodeProject.open(resolveProjectPath("Shotstone.xcodeproj/project.pbxproj"));
-}, 180_000);
-
-afterAll(() => prebuild.deleteOutput());
+afterAll(prebuild.deleteOutput);
 
 function resolveProjectPath(...segments) {
   return join(prebuild.appDirectory, "ios", ...segments);

@@ -11,7 +11,7 @@ import { buildGameRecords } from "@shotstone/domain/testing/buildGame";
 import { createTestContext } from "@shotstone/domain/testing/createTestContext";
 import { getGame } from "@shotstone/mobile/src/repositories/gameRepository";
 import { getWatchSettings } from "@shotstone/mobile/src/repositories/profileRepository";
-import { beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
 import { createFakeCloud } from "../../fakeCloudStore";
 import { openTestDevice } from "../../testing/openTestDevice";
@@ -46,12 +46,8 @@ function buildPhonePayloads() {
 
 /** Exchanges records between the phone's code and the watch core that `command` runs. */
 export function describeInteroperability(coreName, command) {
-  describe(`${coreName} and the phone`, () => {
-    let watch;
-
-    beforeAll(async () => {
-      watch = await runWatch(command, { payloads: buildPhonePayloads(), taps: WATCH_TAPS });
-    });
+  describe(`${coreName} and the phone`, async () => {
+    const watch = await runWatch(command, { payloads: buildPhonePayloads(), taps: WATCH_TAPS });
 
     async function pullToPhone() {
       const cloud = createFakeCloud();
