@@ -15,9 +15,10 @@ install_kotlin() {
     DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends libgoogle-gson-java junit5
   fi
 
-  # conda-forge's launch scripts read both variables.
+  # conda-forge's launch scripts read the first two variables.
   export CONDA_PREFIX="$KOTLIN_DIRECTORY"
   export JAVA_HOME="$KOTLIN_DIRECTORY/lib/jvm"
+  export KOTLIN_HOME="$KOTLIN_DIRECTORY/libexec/kotlin"
   # Appended, so that the environment's copies of openssl and other programs shadow nothing.
   export PATH="$PATH:$KOTLIN_DIRECTORY/bin"
 }
