@@ -5,8 +5,10 @@ import { version } from "./package.json";
 const bundleId = process.env.SHOTSTONE_BUNDLE_ID || "app.shotstone";
 const buildNumber = process.env.SHOTSTONE_BUILD_NUMBER || "1";
 
-// The `scoreboard` token of the light theme.
-const BRAND_BACKGROUND = "#1c1917";
+// Expo cannot import TypeScript here, so these repeat three values of src/theme/tokens.ts.
+const ICON_BACKGROUND = "#1c1917";
+const LIGHT_BACKGROUND = "#f5f5f4";
+const DARK_BACKGROUND = "#0c0a09";
 
 // The required-reason APIs that React Native and the Expo modules call.
 const ACCESSED_API_REASONS = {
@@ -60,7 +62,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
-      backgroundColor: BRAND_BACKGROUND,
+      backgroundColor: ICON_BACKGROUND,
     },
   },
   plugins: [
@@ -69,7 +71,12 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: ["en", "fr"] }],
     [
       "expo-splash-screen",
-      { image: "./assets/splash-icon.png", imageWidth: 160, backgroundColor: BRAND_BACKGROUND },
+      {
+        image: "./assets/splash-icon.png",
+        imageWidth: 160,
+        backgroundColor: LIGHT_BACKGROUND,
+        dark: { backgroundColor: DARK_BACKGROUND },
+      },
     ],
   ],
 };
