@@ -1,3 +1,4 @@
 import { describeInteroperability } from "./testing/describeInteroperability";
+import { runSwiftWatch } from "./testing/runSwiftWatch";
 
-describeInteroperability("Swift core", "npm run test:swift -- --filter InteroperabilityTests");
+describeInteroperability("Swift core", runSwiftWatch);

@@ -15,7 +15,6 @@ import { describe, expect, test } from "vitest";
 
 import { createFakeCloud } from "../../fakeCloudStore";
 import { openTestDevice } from "../../testing/openTestDevice";
-import { runWatch } from "./runWatch";
 
 const WATCH_TAPS = [
   ["Haptics", "Back", "Start Game", "Them"],
@@ -44,10 +43,14 @@ function buildPhonePayloads() {
   ].map((record) => JSON.stringify(record));
 }
 
-/** Exchanges records between the phone's code and the watch core that `command` runs. */
-export function describeInteroperability(coreName, command) {
+/**
+ * Exchanges records between the phone's code and a watch core. In `runWatch({ payloads, taps })` a
+ * new watch pulls `payloads`, opens Settings and taps the buttons titled `taps`. It resolves to the
+ * `homeRows` and `settingsRows` shown after the pull, and the `payloads` that the watch uploaded.
+ */
+export function describeInteroperability(coreName, runWatch) {
   describe(`${coreName} and the phone`, async () => {
-    const watch = await runWatch(command, { payloads: buildPhonePayloads(), taps: WATCH_TAPS });
+    const watch = await runWatch({ payloads: buildPhonePayloads(), taps: WATCH_TAPS });
 
     async function pullToPhone() {
       const cloud = createFakeCloud();
