@@ -5,7 +5,7 @@ import { version } from "./package.json";
 const bundleId = process.env.SHOTSTONE_BUNDLE_ID || "app.shotstone";
 const buildNumber = process.env.SHOTSTONE_BUILD_NUMBER || "1";
 
-// Expo cannot import TypeScript here, so these repeat three values of src/theme/tokens.ts.
+// The `scoreboard` and `background` colours of src/theme/tokens.ts.
 const ICON_BACKGROUND = "#1c1917";
 const LIGHT_BACKGROUND = "#f5f5f4";
 const DARK_BACKGROUND = "#0c0a09";
