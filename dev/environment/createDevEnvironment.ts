@@ -11,7 +11,6 @@ import { createScenarioRecords } from "./createScenarioRecords";
 import {
   createPersistentCloud,
   createPersistentPurchases,
-  loadCloudRecords,
 } from "./persistentFakes";
 import { SCENARIOS, type Scenario, type ScenarioName } from "./scenarios";
 import { seedDevice } from "./seedDevice";
@@ -31,6 +30,8 @@ type DevEnvironmentOptions = Pick<DeviceServices, "keyValueStorage" | "clock" | 
   scenarioName: ScenarioName;
   /** The time that the scenario's dates are relative to. */
   seedTime: number;
+  /** The databases and `keyValueStorage` already hold the scenario, from before a reload. */
+  isSeeded?: boolean;
   phoneDatabase: Database;
   watchDatabase: Database;
 };
@@ -52,11 +53,10 @@ function failFirstOpen(database: Database): () => Promise<Database> {
   };
 }
 
-/** Seeds the scenario if `keyValueStorage` is empty, and otherwise continues where it left off. */
 export async function createDevEnvironment(
   options: DevEnvironmentOptions,
 ): Promise<DevEnvironment> {
-  const { scenarioName, seedTime, keyValueStorage, clock, createId } = options;
+  const { scenarioName, seedTime, isSeeded, keyValueStorage, clock, createId } = options;
   const scenario: Scenario = SCENARIOS[scenarioName];
 
   let history: SyncRecord[] | undefined;
@@ -65,9 +65,8 @@ export async function createDevEnvironment(
     return history;
   }
 
-  const savedRecords = await loadCloudRecords(keyValueStorage);
-  const cloud = await createPersistentCloud(
-    savedRecords ?? createScenarioRecords(scenario, getHistory(), seedTime),
+    const cloud = await createPersistentCloud(
+    isSeeded ? [] : createScenarioRecords(scenario, getHistory(), seedTime),
     keyValueStorage,
   );
   const phone: FakeDeviceServices = {
@@ -85,7 +84,7 @@ export async function createDevEnvironment(
     createId,
   };
 
-  if (!savedRecords) {
+  if (!isSeeded) {
     await seedDevice(phone, scenario);
     // A device's first id becomes its deviceId, which makes this watch the sample games' scorer.
     await seedDevice({ ...watch, createId: () => SAMPLE_WATCH_ID }, scenario);

@@ -59,6 +59,7 @@ export async function loadDevEnvironment(): Promise<DevEnvironment> {
   const environment = await createDevEnvironment({
     ...systemServices,
     ...seededSession,
+    isSeeded: session.seedTime !== null,
     phoneDatabase,
     watchDatabase,
   });

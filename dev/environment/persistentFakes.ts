@@ -5,26 +5,32 @@ import { createFakeCloud, DEFAULT_ACCOUNT_ID, type FakeCloud } from "../fakeClou
 import { createFakePurchases, type FakePurchases } from "../fakePurchases";
 
 // The cloud's content and the purchase survive a reload. Simulated faults do not.
-const CLOUD_RECORDS_KEY = "dev.cloudRecords";
+const CLOUD_RECORD_KEY_PREFIX = "dev.cloudRecord.";
 const UNLOCKED_KEY = "dev.isUnlocked";
 
-export async function loadCloudRecords(storage: KeyValueStorage): Promise<SyncRecord[] | null> {
-  return JSON.parse((await storage.getItem(CLOUD_RECORDS_KEY)) ?? "null");
+async function loadCloudRecords(storage: KeyValueStorage): Promise<SyncRecord[]> {
+  const records: SyncRecord[] = [];
+  while (true) {
+    const payload = await storage.getItem(CLOUD_RECORD_KEY_PREFIX + records.length);
+    if (payload === null) return records;
+    records.push(JSON.parse(payload));
+  }
 }
 
-export async function createPersistentCloud(
-  initialRecords: SyncRecord[],
-  storage: KeyValueStorage,
-): Promise<FakeCloud> {
-  const cloud = createFakeCloud({ initialRecords });
-  const records = [...initialRecords];
+/** Creates a cloud with the records that it held before the reload, followed by `seedRecords`. */
+export async function createPersistentCloud(seedRecords: SyncRecord[], storage: KeyValueStorage): Promise<FakeCloud> {
+  const savedRecords = await loadCloudRecords(storage);
+  let recordCount = savedRecords.length;
+  function saveRecord(record: SyncRecord): void {
+    void storage.setItem(CLOUD_RECORD_KEY_PREFIX + recordCount, JSON.stringify(record));
+    recordCount += 1;
+  }
 
+  const cloud = createFakeCloud({ initialRecords: [...savedRecords, ...seedRecords] });
+  seedRecords.forEach(saveRecord);
   cloud.subscribeToRecords((record, accountId) => {
-    if (accountId !== DEFAULT_ACCOUNT_ID) return;
-    records.push(record);
-    void storage.setItem(CLOUD_RECORDS_KEY, JSON.stringify(records));
+    if (accountId === DEFAULT_ACCOUNT_ID) saveRecord(record);
   });
-  await storage.setItem(CLOUD_RECORDS_KEY, JSON.stringify(records));
   return cloud;
 }
 

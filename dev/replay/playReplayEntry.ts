@@ -36,10 +36,11 @@ export async function playReplayEntry(watch: LocalStore, entry: ReplayEntry): Pr
     }
   }
 
+  let endId = (await getGame(watch, gameId))?.openEnd?.id ?? null;
   for (const [index, end] of entry.ends.entries()) {
     await logShots(index + 1);
-    const endId = (await getGame(watch, gameId))?.openEnd?.id ?? null;
-    await saveGameCommand(watch, gameId, { type: "scoreEnd", endId, ...getEndScore(end) });
+    const [, nextEnd] = await saveGameCommand(watch, gameId, { type: "scoreEnd", endId, ...getEndScore(end) });
+    endId = nextEnd?.id ?? null;
   }
   await logShots(entry.ends.length + 1);
   await saveGameCommand(watch, gameId, { type: "finishGame" });
