@@ -8,10 +8,7 @@ import { createSampleHistory } from "../sampleData/createSampleHistory";
 import { SAMPLE_WATCH_ID } from "../sampleData/playSampleGame";
 import { addCloudHistory } from "./addCloudHistory";
 import { createScenarioRecords } from "./createScenarioRecords";
-import {
-  createPersistentCloud,
-  createPersistentPurchases,
-} from "./persistentFakes";
+import { createPersistentCloud, createPersistentPurchases } from "./persistentFakes";
 import { SCENARIOS, type Scenario, type ScenarioName } from "./scenarios";
 import { seedDevice } from "./seedDevice";
 
@@ -65,7 +62,7 @@ export async function createDevEnvironment(
     return history;
   }
 
-    const cloud = await createPersistentCloud(
+  const cloud = await createPersistentCloud(
     isSeeded ? [] : createScenarioRecords(scenario, getHistory(), seedTime),
     keyValueStorage,
   );

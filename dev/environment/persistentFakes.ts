@@ -18,7 +18,10 @@ async function loadCloudRecords(storage: KeyValueStorage): Promise<SyncRecord[]>
 }
 
 /** Creates a cloud with the records that it held before the reload, followed by `seedRecords`. */
-export async function createPersistentCloud(seedRecords: SyncRecord[], storage: KeyValueStorage): Promise<FakeCloud> {
+export async function createPersistentCloud(
+  seedRecords: SyncRecord[],
+  storage: KeyValueStorage,
+): Promise<FakeCloud> {
   const savedRecords = await loadCloudRecords(storage);
   let recordCount = savedRecords.length;
   function saveRecord(record: SyncRecord): void {

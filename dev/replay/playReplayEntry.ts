@@ -39,7 +39,11 @@ export async function playReplayEntry(watch: LocalStore, entry: ReplayEntry): Pr
   let endId = (await getGame(watch, gameId))?.openEnd?.id ?? null;
   for (const [index, end] of entry.ends.entries()) {
     await logShots(index + 1);
-    const [, nextEnd] = await saveGameCommand(watch, gameId, { type: "scoreEnd", endId, ...getEndScore(end) });
+    const [, nextEnd] = await saveGameCommand(watch, gameId, {
+      type: "scoreEnd",
+      endId,
+      ...getEndScore(end),
+    });
     endId = nextEnd?.id ?? null;
   }
   await logShots(entry.ends.length + 1);

@@ -6,7 +6,7 @@ import { createLocalStore, type LocalStore } from "../repositories/localStore";
 import { createSyncRepository } from "../repositories/syncRepository";
 import type { DeviceServices } from "../services/appServices";
 
-export const SYNC_STATE_KEY = "syncState";
+const SYNC_STATE_KEY = "syncState";
 
 /** One running installation. */
 export type Device = { store: LocalStore; syncService: SyncService; queryClient: QueryClient };
@@ -31,5 +31,10 @@ export async function openDevice(services: DeviceServices): Promise<Device> {
     void invalidateChangedQueries(queryClient, changes);
     if (origin === "local") void syncService.pushChanges();
   });
+
+  const reportSyncEnabled = (): void =>
+    services.reportSyncEnabled?.(syncService.getState().enabled);
+  reportSyncEnabled();
+  syncService.subscribe(reportSyncEnabled);
   return { store, syncService, queryClient };
 }

@@ -10,6 +10,7 @@ import {
 } from "@shotstone/domain";
 
 import type { Transaction } from "../db/database";
+import { insertRows } from "../db/insertRows";
 import { GAME_SUMMARY_KEYS, getColumnName } from "./gameSummaryColumns";
 import { loadGameRecords } from "./recordRepository";
 import { loadSeasonsAndLeagues } from "./seasonsAndLeagues";
@@ -23,9 +24,7 @@ type SummaryRow = GameSummary & {
 
 const ROW_KEYS = [...GAME_SUMMARY_KEYS, "opponentKey", "savedReferences", "searchText"] as const;
 
-const INSERT_ROWS_SQL = `
-  INSERT INTO game_summaries (${ROW_KEYS.map(getColumnName).join(", ")})
-  SELECT ${ROW_KEYS.map((key) => `value ->> '$.${key}'`).join(", ")} FROM json_each(?)`;
+const INSERT_CLAUSE = `INSERT INTO game_summaries (${ROW_KEYS.map(getColumnName).join(", ")})`;
 
 function buildSummaryRow(game: Game, seasonsAndLeagues: SeasonsAndLeagues): SummaryRow {
   const { opponent, event, notes, seasonId, leagueId } = game.details;
@@ -57,7 +56,8 @@ export async function rewriteGameSummaries(
     "DELETE FROM game_summaries WHERE id IN (SELECT value FROM json_each(?)) RETURNING status",
     [JSON.stringify(gameIds)],
   );
-  await transaction.runStatement(INSERT_ROWS_SQL, [JSON.stringify(newRows)]);
+  const newValues = newRows.map((row) => ROW_KEYS.map((key) => row[key]));
+  await insertRows(transaction, INSERT_CLAUSE, newValues);
   return { hasHistoryChanges: [...oldRows, ...newRows].some((row) => row.status === "final") };
 }
 

@@ -9,6 +9,7 @@ import {
 } from "@shotstone/domain";
 
 import type { SqlReader, SqlValue, Transaction } from "../db/database";
+import { insertRows } from "../db/insertRows";
 
 // Lists are bound as one JSON array, because each statement costs several calls into native code.
 
@@ -65,12 +66,16 @@ export async function loadRecordVersions(
 }
 
 export function replaceRecords(transaction: Transaction, records: SyncRecord[]): Promise<void> {
-  const entries = records.map((record) => ({ gameId: getRecordGameId(record), record }));
-  return transaction.runStatement(
-    `REPLACE INTO records (id, record_type, game_id, updated_at, device_id, payload)
-     SELECT value ->> '$.record.id', value ->> '$.record.recordType', value ->> '$.gameId',
-            value ->> '$.record.updatedAt', value ->> '$.record.deviceId', value -> '$.record'
-     FROM json_each(?)`,
-    [JSON.stringify(entries)],
+  return insertRows(
+    transaction,
+    "REPLACE INTO records (id, record_type, game_id, updated_at, device_id, payload)",
+    records.map((record) => [
+      record.id,
+      record.recordType,
+      getRecordGameId(record),
+      record.updatedAt,
+      record.deviceId,
+      JSON.stringify(record),
+    ]),
   );
 }
