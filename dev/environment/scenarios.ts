@@ -80,6 +80,27 @@ export const SCENARIOS = {
     listWatchGames: (now) => [{ ...createFinishedGame(now - 2.5 * HOUR_MS), details: null }],
     sync: "on",
   },
+  twoGames: {
+    ...firstLaunch,
+    description: "Two games, with notes",
+    listWatchGames: (now) => [
+      {
+        ...createFinishedGame(now - 72 * HOUR_MS),
+        details: { opponent: "Team Okafor", notes: "cold ice" },
+      },
+      {
+        ...createFinishedGame(now - 48 * HOUR_MS),
+        details: { opponent: "Granite Girls", notes: "spiel final" },
+      },
+    ],
+    sync: "on",
+  },
+  threeGames: {
+    ...liveGame,
+    description: "Three games, filed by season and league",
+    historyGameCount: 3,
+    listWatchGames: () => [],
+  },
   syncOff: { ...liveGame, description: "Sync turned off", listWatchGames: () => [], sync: "off" },
   idleGame: {
     ...liveGame,

@@ -2,5 +2,9 @@ import { z } from "zod";
 
 import { textSchema } from "./fieldSchemas";
 
-/** `textSchema` reads empty text as null, which this rejects. */
-export const requiredTextSchema = z.string().pipe(textSchema).pipe(z.string());
+/** Text that `textSchema` accepts and that is not empty. */
+export const requiredTextSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .refine((text) => textSchema.safeParse(text).success);

@@ -5,13 +5,21 @@ import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
 import { useSaveDetailsDraft } from "../../queries/gameDetailsQueries";
-import { FormScreen } from "../common";
+import { FormScreen, Text } from "../common";
 import { DetailsTextField } from "./DetailsTextField";
 import { GameHeading } from "./GameHeading";
 import { LeagueField } from "./LeagueField";
 import { NameField } from "./NameField";
 import { PositionField } from "./PositionField";
 import { SeasonField } from "./SeasonField";
+
+function FormSectionTitle({ title }: { title: string }) {
+  return (
+    <Text role="heading" variant="heading" className="px-1 pt-4">
+      {title}
+    </Text>
+  );
+}
 
 type GameDetailsFormProps = { game: Game; initialDraft: GameDetailsDraft };
 
@@ -35,14 +43,16 @@ export function GameDetailsForm({ game, initialDraft }: GameDetailsFormProps) {
       <GameHeading game={game} />
       <FormProvider {...form}>
         <NameField name="opponent" nextField="event" />
-        <NameField name="event" nextField="club" />
-        <NameField name="club" nextField="sheet" />
-        <DetailsTextField name="sheet" nextField="team" />
-        <NameField name="team" />
-        <PositionField />
+        <NameField name="event" nextField="sheet" />
+        <DetailsTextField name="sheet" nextField="notes" />
+        <DetailsTextField name="notes" />
+        <FormSectionTitle title={t("sections.groups")} />
         <SeasonField gameStartedAt={game.startedAt} />
         <LeagueField />
-        <DetailsTextField name="notes" />
+        <FormSectionTitle title={t("sections.team")} />
+        <NameField name="club" nextField="team" />
+        <NameField name="team" />
+        <PositionField />
       </FormProvider>
     </FormScreen>
   );

@@ -40,7 +40,7 @@ export function GamesScreen({ navigation }: TabScreenProps<"Games">) {
   }
   return (
     <View className="flex-1 flex-row bg-background">
-      <View className={isTablet ? "w-[36%] min-w-[340px] max-w-[430px]" : "w-full"}>
+      <View className={isTablet ? "w-[36%] min-w-[376px] max-w-[430px]" : "w-full"}>
         <Screen
           title={t("common:tabs.Games")}
           isScrollable={false}

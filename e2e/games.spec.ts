@@ -1,0 +1,95 @@
+import type { Page } from "@playwright/test";
+
+import {
+  clickButton,
+  getGameRows,
+  searchGames,
+  selectOption,
+  setMidSeasonTime,
+  swipeRowLeft,
+} from "./support/games";
+import { expect, openTab, test } from "./support/test";
+
+test("a swipe deletes a game after a confirmation", async ({ page, openScenario }) => {
+  await openScenario("twoGames");
+  await openTab(page, "Games");
+
+  await swipeRowLeft(getGameRows(page).filter({ hasText: "Granite Girls" }));
+  await clickButton(page, "Delete");
+
+  await expect(getGameRows(page)).toHaveText([/Team Okafor/]);
+});
+
+test("a row opens its recap after a cancelled delete", async ({ page, openScenario }) => {
+  await openScenario("twoGames");
+  await openTab(page, "Games");
+  const row = getGameRows(page).filter({ hasText: "Granite Girls" });
+  await swipeRowLeft(row);
+  await clickButton(page, "Cancel");
+
+  await row.click();
+
+  await expect(page.getByText("spiel final")).toBeVisible();
+});
+
+test("one tap clears the search and every filter", async ({ page, openScenario }) => {
+  await openScenario("twoGames");
+  await openTab(page, "Games");
+  await searchGames(page, "cold");
+  await selectOption(page, "Result", "Losses");
+  await page.getByText("No games match").waitFor();
+
+  await clickButton(page, "Clear filters");
+
+  await expect(getGameRows(page)).toHaveCount(2);
+});
+
+test.describe("on a tablet", () => {
+  test.use({ viewport: { width: 1180, height: 820 } });
+
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario("twoGames");
+    await openTab(page, "Games");
+    await getGameRows(page).filter({ hasText: "Team Okafor" }).click();
+  });
+
+  test("a row shows its recap beside the list", async ({ page }) => {
+    await expect(page.getByText("cold ice")).toBeVisible();
+    await expect(getGameRows(page)).toHaveCount(2);
+  });
+
+  test("deleting the shown game shows the newest one", async ({ page }) => {
+    await page.getByText("cold ice").waitFor();
+
+    await clickButton(page, "Delete game");
+    await clickButton(page, "Delete");
+
+    await expect(page.getByText("spiel final")).toBeVisible();
+  });
+});
+
+async function scrollUntilMonth(page: Page, month: string, deltaY: number): Promise<void> {
+  await expect(async () => {
+    await page.getByTestId("game-list").evaluate((list, top) => {
+      list.scrollTop += top;
+    }, deltaY);
+    const heading = page.getByRole("heading", { name: month }).first();
+    await expect(heading).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+test("the list returns to its newest games after dropping them from memory", async ({
+  page,
+  openScenario,
+}) => {
+  test.slow();
+  await setMidSeasonTime(page);
+  await openScenario("largeDataset");
+  await openTab(page, "Games");
+  // About 360 games are newer than 2019, and the list holds 300.
+  await scrollUntilMonth(page, "2019", 1200);
+
+  await scrollUntilMonth(page, "January 2027", -1200);
+
+  await expect(getGameRows(page).filter({ hasText: "Sun, Jan 3" })).toHaveCount(1);
+});
