@@ -19,7 +19,7 @@ export default defineConfig({
     timezoneId: "America/Toronto",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ["--disable-gpu"] },
   },
   projects: [
     { name: "bundle", testMatch: "support/buildBundle.ts", timeout: 600_000 },

@@ -1,5 +1,7 @@
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
+// The sample data is dated relative to the current time, so every test starts at the same instant.
+const START_TIMESTAMP = "2027-01-08T01:00:00.000Z";
 const STARTUP_TIMEOUT_MS = 90_000;
 
 type Fixtures = {
@@ -15,6 +17,8 @@ export const test = baseTest.extend<Fixtures>({
     page.on("console", (message) => {
       if (["error", "warning"].includes(message.type())) messages.push(message.text());
     });
+
+    await page.clock.setSystemTime(START_TIMESTAMP);
 
     await use(page);
 

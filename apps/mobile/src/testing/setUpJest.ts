@@ -1,4 +1,4 @@
-import { configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
 // Each library's own mock of its native module.
@@ -15,3 +15,6 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// The automatic cleanup awaits before it unmounts, which lets a pending query update outside act.
+afterEach(cleanup);
