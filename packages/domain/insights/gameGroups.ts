@@ -6,7 +6,7 @@ import type { GameSummary } from "../statistics/gameSummary";
 
 type GroupKey = "gameFormat" | "position" | "hammerFirstEnd";
 
-/** The summed counts of the games that share a format, a position and a first hammer. */
+/** The summed counts of the games that share a format, a position and a first hammer. They may be zero. */
 export type GameGroup = GameCounts & Pick<GameSummary, GroupKey>;
 
 /** The summed counts of the games that have `value`. There is at least one such game. */
@@ -36,6 +36,6 @@ export function splitByPosition(groups: GameGroup[]): GameSplit<Position>[] {
 
 /** Returns the formats to choose between, which is none unless `groups` has games of each. */
 export function listFormatOptions(groups: GameGroup[]): readonly GameFormat[] {
-  const playedFormats = new Set(groups.map((group) => group.gameFormat));
-  return playedFormats.size === GAME_FORMATS.length ? GAME_FORMATS : [];
+  const formatSplits = splitGroups(groups, "gameFormat", GAME_FORMATS);
+  return formatSplits.length === GAME_FORMATS.length ? GAME_FORMATS : [];
 }

@@ -1,3 +1,65 @@
+const COUNT_COLUMNS = [
+  "wins",
+  "losses",
+  "ties",
+  "points_for",
+  "points_against",
+  "draw_in_shots",
+  "draw_in_points",
+  "draw_out_shots",
+  "draw_out_points",
+  "hit_in_shots",
+  "hit_in_points",
+  "hit_out_shots",
+  "hit_out_points",
+  "early_shots",
+  "early_points",
+  "middle_shots",
+  "middle_points",
+  "late_shots",
+  "late_points",
+  "perfect_draws",
+  "good_draws",
+  "fair_draws",
+  "poor_draws",
+  "miss_draws",
+  "perfect_hits",
+  "good_hits",
+  "fair_hits",
+  "poor_hits",
+  "miss_hits",
+  "us_hammer_converted",
+  "us_hammer_forced",
+  "us_hammer_blanked",
+  "us_hammer_stolen",
+  "them_hammer_converted",
+  "them_hammer_forced",
+  "them_hammer_blanked",
+  "them_hammer_stolen",
+];
+
+const COUNT_COLUMN_DEFINITIONS = COUNT_COLUMNS.map((column) => `${column} INTEGER NOT NULL`).join(
+  ", ",
+);
+
+const GROUP_COLUMNS = [
+  "status",
+  "season_id",
+  "league_id",
+  "game_format",
+  "position",
+  "hammer_first_end",
+];
+
+/** Returns the trigger statement that adds `row` to its group's totals, or subtracts it. */
+function buildTotalsUpsert(sign: "+" | "-", row: "NEW" | "OLD"): string {
+  const group = GROUP_COLUMNS.map((column) => `${row}.${column}`).join(", ");
+  const counts = COUNT_COLUMNS.map((column) => `${sign}${row}.${column}`).join(", ");
+  const sums = COUNT_COLUMNS.map((column) => `${column} = ${column} + excluded.${column}`);
+  return `INSERT INTO game_totals VALUES (json_array(${group}), ${group}, ${counts})
+          ON CONFLICT DO UPDATE SET ${sums.join(", ")};`;
+}
+
 const INITIAL_SCHEMA = `
   -- The newest known version of every record. All other game data derives from this table.
   CREATE TABLE records (
@@ -23,43 +85,7 @@ const INITIAL_SCHEMA = `
     season_id TEXT,
     league_id TEXT,
     position TEXT,
-    wins INTEGER NOT NULL,
-    losses INTEGER NOT NULL,
-    ties INTEGER NOT NULL,
-    points_for INTEGER NOT NULL,
-    points_against INTEGER NOT NULL,
-    draw_in_shots INTEGER NOT NULL,
-    draw_in_points INTEGER NOT NULL,
-    draw_out_shots INTEGER NOT NULL,
-    draw_out_points INTEGER NOT NULL,
-    hit_in_shots INTEGER NOT NULL,
-    hit_in_points INTEGER NOT NULL,
-    hit_out_shots INTEGER NOT NULL,
-    hit_out_points INTEGER NOT NULL,
-    early_shots INTEGER NOT NULL,
-    early_points INTEGER NOT NULL,
-    middle_shots INTEGER NOT NULL,
-    middle_points INTEGER NOT NULL,
-    late_shots INTEGER NOT NULL,
-    late_points INTEGER NOT NULL,
-    perfect_draws INTEGER NOT NULL,
-    good_draws INTEGER NOT NULL,
-    fair_draws INTEGER NOT NULL,
-    poor_draws INTEGER NOT NULL,
-    miss_draws INTEGER NOT NULL,
-    perfect_hits INTEGER NOT NULL,
-    good_hits INTEGER NOT NULL,
-    fair_hits INTEGER NOT NULL,
-    poor_hits INTEGER NOT NULL,
-    miss_hits INTEGER NOT NULL,
-    us_hammer_converted INTEGER NOT NULL,
-    us_hammer_forced INTEGER NOT NULL,
-    us_hammer_blanked INTEGER NOT NULL,
-    us_hammer_stolen INTEGER NOT NULL,
-    them_hammer_converted INTEGER NOT NULL,
-    them_hammer_forced INTEGER NOT NULL,
-    them_hammer_blanked INTEGER NOT NULL,
-    them_hammer_stolen INTEGER NOT NULL,
+    ${COUNT_COLUMN_DEFINITIONS},
     opponent TEXT,
     event TEXT,
     club TEXT,
@@ -71,8 +97,20 @@ const INITIAL_SCHEMA = `
   CREATE INDEX game_summaries_by_start ON game_summaries (status, started_at, id);
   CREATE INDEX game_summaries_by_season ON game_summaries (season_id, status, started_at, id);
   CREATE INDEX game_summaries_by_opponent ON game_summaries (opponent_key, status);
-  CREATE INDEX game_summaries_by_group
-    ON game_summaries (status, game_format, position, hammer_first_end);
+
+  -- The sums of game_summaries by group, so that the card adds a few rows per season, not every game.
+  -- group_key stands in for a composite key, in which NULLs would never conflict.
+  CREATE TABLE game_totals (
+    group_key TEXT PRIMARY KEY,
+    ${GROUP_COLUMNS.map((column) => `${column} TEXT`).join(", ")},
+    ${COUNT_COLUMN_DEFINITIONS}
+  ) STRICT;
+  CREATE TRIGGER game_totals_after_insert AFTER INSERT ON game_summaries
+    BEGIN ${buildTotalsUpsert("+", "NEW")} END;
+  CREATE TRIGGER game_totals_after_delete AFTER DELETE ON game_summaries
+    BEGIN ${buildTotalsUpsert("-", "OLD")} END;
+  CREATE TRIGGER game_totals_after_update AFTER UPDATE ON game_summaries
+    BEGIN ${buildTotalsUpsert("-", "OLD")} ${buildTotalsUpsert("+", "NEW")} END;
 
   CREATE TABLE sync_queue (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -1,6 +1,12 @@
-import { type GameGroup, SHOT_TYPES, type TrendGame } from "@shotstone/domain";
+import {
+  type CardFilter,
+  type GameGroup,
+  type GameReferences,
+  SHOT_TYPES,
+  type TrendGame,
+} from "@shotstone/domain";
 
-import { buildGameCondition, type GameFilter } from "./gameFilter";
+import { buildGameCondition } from "./gameFilter";
 import { GAME_COUNT_SUMS, getColumnName } from "./gameSummaryColumns";
 import type { LocalStore } from "./localStore";
 
@@ -9,19 +15,18 @@ const POINTS_SQL = SHOT_TYPES.map((type) => getColumnName(`${type}Points`)).join
 
 type TrendRow = [startedAt: string, shotCount: number, points: number];
 
-export function listGameGroups(store: LocalStore, filter: GameFilter): Promise<GameGroup[]> {
+export function listGameGroups(store: LocalStore, filter: GameReferences): Promise<GameGroup[]> {
   const { sql, parameters } = buildGameCondition(filter);
-  // The grouping follows the game_summaries_by_group index, so SQLite does not sort the rows.
   return store.database.queryRows<GameGroup>(
     `SELECT game_format AS gameFormat, position, hammer_first_end AS hammerFirstEnd,
             ${GAME_COUNT_SUMS}
-     FROM game_summaries WHERE ${sql} GROUP BY game_format, position, hammer_first_end`,
+     FROM game_totals WHERE ${sql} GROUP BY game_format, position, hammer_first_end`,
     parameters,
   );
 }
 
 /** Returns the matching games that have shots, oldest first. */
-export async function listTrendGames(store: LocalStore, filter: GameFilter): Promise<TrendGame[]> {
+export async function listTrendGames(store: LocalStore, filter: CardFilter): Promise<TrendGame[]> {
   const { sql, parameters } = buildGameCondition(filter);
   // The rows arrive as one JSON array, because the driver's cost is per value that it converts.
   const [result] = await store.database.queryRows<{ rowsJson: string }>(

@@ -5,12 +5,16 @@ import {
   saveLeague,
   saveSeason,
   suggestSeason,
+  sumGameCounts,
 } from "@shotstone/domain";
 import { buildGameRecords } from "@shotstone/domain/testing/buildGame";
 import { createTestContext } from "@shotstone/domain/testing/createTestContext";
 import { describe, expect, test } from "vitest";
 
+import { listGameGroups } from "./cardAggregates";
 import { getCard } from "./cardRepository";
+import { saveGameCommand } from "./gameRepository";
+import { sumGames } from "./gameSummaryRepository";
 import { saveRecords } from "./saveRecords";
 
 const context = createTestContext();
@@ -144,5 +148,48 @@ describe("the filter", () => {
     const card = await loadCard([{}], { gameFormat: "doubles" });
 
     expect(card).toMatchObject({ filter: { gameFormat: null }, counts: { wins: 1 } });
+  });
+});
+
+describe("the stored totals", () => {
+  const game = createGame({ gameFormat: "doubles", results: ["good", "miss"] });
+
+  async function createStoreWithGame() {
+    const store = await createStore([{ results: ["perfect"] }, { date: "2026-01-07" }]);
+    await saveRecords(store, () => flattenGameRecords(game));
+    return store;
+  }
+
+  function createCommandRunner(command) {
+    return (store) => saveGameCommand(store, game.game.id, command);
+  }
+
+  test.each([
+    ["an insert", (store) => saveRecords(store, () => flattenGameRecords(createGame({})))],
+    ["a correction", createCommandRunner({ type: "deleteShot", shotId: game.shots[0].id })],
+    [
+      "a change of season",
+      createCommandRunner({ type: "saveGameDetails", details: { seasonId: PREVIOUS_SEASON.id } }),
+    ],
+    ["a game delete", createCommandRunner({ type: "deleteGame" })],
+    ["a season delete", (store) => saveRecords(store, () => [{ ...SEASON, deleted: true }])],
+  ])("equal the sums of the games after %s", async (_, applyChange) => {
+    const store = await createStoreWithGame();
+
+    await applyChange(store);
+
+    for (const seasonId of [null, SEASON.id, PREVIOUS_SEASON.id]) {
+      const filter = { ...ALL_TIME_FILTER, seasonId };
+      const totals = sumGameCounts(await listGameGroups(store, filter));
+      expect(totals).toEqual(await sumGames(store, filter));
+    }
+  });
+
+  test("offer no format once its only game is deleted", async () => {
+    const store = await createStoreWithGame();
+
+    await saveGameCommand(store, game.game.id, { type: "deleteGame" });
+
+    expect((await getCard(store, ALL_TIME_FILTER)).formatOptions).toEqual([]);
   });
 });
