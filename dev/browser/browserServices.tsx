@@ -2,7 +2,10 @@ import type {
   AppServices,
   DatePickerProps,
   PickedFile,
+  PixelSize,
 } from "@shotstone/mobile/src/services/appServices";
+import { captureImage } from "@shotstone/mobile/src/services/captureImage";
+import type { View } from "react-native";
 
 function downloadFile(fileName: string, url: string): void {
   Object.assign(document.createElement("a"), { href: url, download: fileName }).click();
@@ -37,8 +40,27 @@ function BrowserDatePicker({ label, date, maximumDate, onChange }: DatePickerPro
   );
 }
 
-/** Replaces the three services that have no browser implementation. Sharing downloads the file. */
-export const browserServices: Pick<AppServices, "shareSheet" | "filePicker" | "DatePicker"> = {
+/**
+ * In a browser view-shot uses html2canvas, which misplaces text under a scaled ancestor. It copies the
+ * page before its first await, so the preview's scale is restored within the same frame.
+ */
+function captureUnscaledImage(view: View, size: PixelSize): Promise<string> {
+  const { style } = (view as unknown as HTMLElement).parentElement as HTMLElement;
+  const { transform } = style;
+  style.transform = "none";
+  const uriPromise = captureImage(view, size);
+  style.transform = transform;
+  return uriPromise;
+}
+
+type BrowserServices = Pick<
+  AppServices,
+  "captureImage" | "shareSheet" | "filePicker" | "DatePicker"
+>;
+
+/** Replaces the services that do not work in a browser. Sharing downloads the file. */
+export const browserServices: BrowserServices = {
+  captureImage: captureUnscaledImage,
   shareSheet: {
     shareImage: async ({ fileName, uri }) => downloadFile(fileName, uri),
     shareTextFile: async ({ fileName, mimeType, content }) =>

@@ -50,6 +50,7 @@ export async function createTestEnvironment(scenarioName: ScenarioName): Promise
   const services = {
     ...environment.phone,
     purchases: environment.purchases,
+    captureImage: async () => "file:///cache/capture.png",
     shareSheet: { shareImage: recordSharedFile, shareTextFile: recordSharedFile },
     filePicker: { pickFile: async () => null },
   };

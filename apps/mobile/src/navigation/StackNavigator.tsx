@@ -18,6 +18,7 @@ import { LeagueFormScreen } from "../components/seasons/LeagueFormScreen";
 import { SeasonFormScreen } from "../components/seasons/SeasonFormScreen";
 import { SeasonsScreen } from "../components/seasons/SeasonsScreen";
 import { ProfileScreen } from "../components/settings/ProfileScreen";
+import { ShareScreen } from "../components/share/ShareScreen";
 import { FONT_FAMILIES, TEXT_VARIANTS } from "../theme";
 import type { StackParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
@@ -51,6 +52,7 @@ export function StackNavigator() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Recap" component={RecapScreen} />
+      <Stack.Screen name="Share" component={ShareScreen} />
       <Stack.Screen name="StartGame" component={StartGameScreen} />
       <Stack.Screen name="KeepScore" component={KeepScoreScreen} />
       <Stack.Screen name="EditGame" component={EditGameScreen} />

@@ -1,6 +1,7 @@
 import type { Clock } from "@shotstone/domain";
 import type { CloudStore } from "@shotstone/sync";
 import type { ComponentType } from "react";
+import type { View } from "react-native";
 
 import type { Database } from "../db/database";
 
@@ -29,6 +30,8 @@ export type TextFile = {
   mimeType: "application/json" | "text/csv";
   content: string;
 };
+
+export type PixelSize = { width: number; height: number };
 
 export interface ShareSheet {
   shareImage(image: { fileName: string; uri: string }): Promise<void>;
@@ -66,6 +69,8 @@ export interface DeviceServices {
 /** Everything that differs between the production entry, the dev entry and tests. */
 export interface AppServices extends DeviceServices {
   purchases: Purchases;
+  /** Renders `view` into a PNG file of exactly `size` and returns the file's URI. */
+  captureImage(view: View, size: PixelSize): Promise<string>;
   shareSheet: ShareSheet;
   filePicker: FilePicker;
   DatePicker: ComponentType<DatePickerProps>;

@@ -4,6 +4,7 @@ import { v4 as createRandomUuid } from "uuid";
 
 import { openExpoDatabase } from "../db/openExpoDatabase";
 import type { AppServices } from "./appServices";
+import { captureImage } from "./captureImage";
 import { SystemDatePicker } from "./SystemDatePicker";
 import { systemFilePicker } from "./systemFilePicker";
 import { systemShareSheet } from "./systemShareSheet";
@@ -14,6 +15,7 @@ export const systemServices: Omit<AppServices, "cloudStore" | "purchases"> = {
   keyValueStorage: AsyncStorage,
   clock: { getTime: () => Date.now() },
   createId: () => createRandomUuid({ random: getRandomValues(new Uint8Array(16)) }),
+  captureImage,
   shareSheet: systemShareSheet,
   filePicker: systemFilePicker,
   DatePicker: SystemDatePicker,

@@ -1,0 +1,58 @@
+import { calculateMomentum, type Game } from "@shotstone/domain";
+import { scaleLinear } from "d3-scale";
+import { View } from "react-native";
+
+import { MomentumPlot } from "../game";
+import { calculateEndWidth, SIDE_COLUMN_WIDTH } from "./ImageLinescore";
+import { ImageText } from "./ImageText";
+import { CONTENT_WIDTH, toPoints } from "./imageSize";
+
+const HEIGHT = 216;
+const MARGIN = 28;
+
+/** `MomentumPlot` sizes its strokes for a phone screen, a third as wide as the image. */
+const PIXELS_PER_UNIT = 3;
+
+/** The momentum chart, with each point under its end in the linescore, which serves as its axis. */
+export function ImageMomentum({ game }: { game: Game }) {
+  const momentum = calculateMomentum(game);
+  const differences = momentum.map((point) => point.scoreDifference);
+  const finalDifference = game.score.us - game.score.them;
+  const differenceLabel = `${finalDifference > 0 ? "+" : "−"}${Math.abs(finalDifference)}`;
+  const endWidth = calculateEndWidth(game);
+  const scaleY = scaleLinear(
+    [Math.min(-1, ...differences), Math.max(1, ...differences)],
+    [HEIGHT - MARGIN, MARGIN],
+  );
+  const points = momentum.map((point) => ({
+    ...point,
+    x: Math.max(0, SIDE_COLUMN_WIDTH + (point.endNumber - 0.5) * endWidth) / PIXELS_PER_UNIT,
+    y: scaleY(point.scoreDifference) / PIXELS_PER_UNIT,
+  }));
+
+  return (
+    <View>
+      <MomentumPlot
+        points={points}
+        zeroY={scaleY(0) / PIXELS_PER_UNIT}
+        width={(CONTENT_WIDTH - SIDE_COLUMN_WIDTH) / PIXELS_PER_UNIT}
+        height={HEIGHT / PIXELS_PER_UNIT}
+        scale={toPoints(PIXELS_PER_UNIT)}
+      />
+      {finalDifference !== 0 && (
+        <ImageText
+          size={44}
+          weight="bold"
+          color={finalDifference > 0 ? "us" : "them"}
+          className="absolute right-0 text-center"
+          style={{
+            width: toPoints(SIDE_COLUMN_WIDTH),
+            top: toPoints(scaleY(finalDifference) - MARGIN),
+          }}
+        >
+          {differenceLabel}
+        </ImageText>
+      )}
+    </View>
+  );
+}

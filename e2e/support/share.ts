@@ -1,0 +1,25 @@
+import type { Download, Page } from "@playwright/test";
+
+import { openCard } from "./card";
+
+export const PREVIEW_NAME = /^Preview:/;
+
+/** Opens the composer for the finished game on Tonight. */
+export async function openGameShare(page: Page): Promise<void> {
+  await page.getByRole("button", { name: "Full recap" }).click();
+  await page.getByRole("button", { name: "Share", exact: true }).click();
+  await page.getByRole("img", { name: PREVIEW_NAME }).waitFor();
+}
+
+export async function openCardShare(page: Page): Promise<void> {
+  await openCard(page);
+  await page.getByRole("button", { name: "Share your card" }).click();
+  await page.getByRole("img", { name: PREVIEW_NAME }).waitFor();
+}
+
+/** Presses Share. The preview's share sheet downloads the file. */
+export async function downloadSharedImage(page: Page): Promise<Download> {
+  const downloadPromise = page.waitForEvent("download");
+  await page.getByRole("button", { name: "Share", exact: true }).click();
+  return downloadPromise;
+}
