@@ -26,7 +26,7 @@ function createTextSchema(maxLength: number): z.ZodType<string | null> {
     z
       .string()
       .trim()
-      // zod's own max() counts code points; the record format counts code units.
+      // max() counts code points in later zod releases; the record format counts code units.
       .refine((text) => text.length <= maxLength, `must be at most ${maxLength} characters`)
       .transform((text) => text || null),
   );

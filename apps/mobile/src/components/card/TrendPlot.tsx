@@ -1,11 +1,11 @@
 import type { TrendPoint } from "@shotstone/domain";
 import { useFormatters } from "@shotstone/i18n";
-import { scaleLinear } from "d3-scale";
 import { curveMonotoneX, line } from "d3-shape";
 import dayjs from "dayjs";
 import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { FONT_FAMILIES, TEXT_VARIANTS, useThemeColors } from "../../theme";
+import { createLinearScale } from "../common";
 import { calculatePercentRange, selectDateLabels } from "./trendAxes";
 
 const MARGINS = { top: 8, right: 6, bottom: 26, left: 42 };
@@ -18,8 +18,8 @@ export function TrendPlot({ points, width, height }: TrendPlotProps) {
   const colors = useThemeColors();
   const { formatPercent, formatShortMonth } = useFormatters();
   const [min, max] = calculatePercentRange(points);
-  const scaleX = scaleLinear([0, points.length - 1], [MARGINS.left, width - MARGINS.right]);
-  const scaleY = scaleLinear([min, max], [height - MARGINS.bottom, MARGINS.top]);
+  const scaleX = createLinearScale([0, points.length - 1], [MARGINS.left, width - MARGINS.right]);
+  const scaleY = createLinearScale([min, max], [height - MARGINS.bottom, MARGINS.top]);
   const plottedPoints = points.map((point, index) => ({ ...point, x: scaleX(index) }));
 
   const isMultiYear = dayjs(points.at(-1)?.startedAt).diff(points[0]?.startedAt, "year") > 0;

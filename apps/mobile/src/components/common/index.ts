@@ -4,6 +4,8 @@ export * from "./Card";
 export * from "./Chip";
 export * from "./Columns";
 export * from "./ConfirmDialog";
+export { createFormResolver } from "./createFormResolver";
+export { createLinearScale } from "./createLinearScale";
 export * from "./DateField";
 export * from "./DoubleTapGuard";
 export * from "./EmptyState";

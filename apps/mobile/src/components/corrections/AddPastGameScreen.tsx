@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { getLocalDate } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import { useRef } from "react";
@@ -7,7 +6,7 @@ import { useController, useForm } from "react-hook-form";
 import type { StackScreenProps } from "../../navigation/routes";
 import { useAddPastGame } from "../../queries/scoringQueries";
 import { useServices } from "../../services/ServicesContext";
-import { DateField, FieldLabel, FormScreen } from "../common";
+import { createFormResolver, DateField, FieldLabel, FormScreen } from "../common";
 import { FieldError } from "../common/FieldError";
 import { Linescore, ScoreboardPanel } from "../game";
 import { GameOptionFields } from "../scoring/GameOptionFields";
@@ -24,7 +23,7 @@ export function AddPastGameScreen({ navigation }: StackScreenProps<"AddPastGame"
   const today = getLocalDate(clock.getTime());
 
   const form = useForm<PastGameFormValues>({
-    resolver: zodResolver(pastGameFormSchema),
+    resolver: createFormResolver(pastGameFormSchema),
     defaultValues: {
       date: today,
       setup: { hammerFirstEnd: "us", plannedEnds: 8, gameFormat: "fours" },

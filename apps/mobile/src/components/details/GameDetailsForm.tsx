@@ -1,11 +1,10 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type Game, type GameDetailsDraft, gameDetailsSchema } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
 import { useSaveDetailsDraft } from "../../queries/gameDetailsQueries";
-import { FormScreen, Text } from "../common";
+import { createFormResolver, FormScreen, Text } from "../common";
 import { DetailsTextField } from "./DetailsTextField";
 import { GameHeading } from "./GameHeading";
 import { LeagueField } from "./LeagueField";
@@ -30,7 +29,7 @@ export function GameDetailsForm({ game, initialDraft }: GameDetailsFormProps) {
   const saveDetails = useSaveDetailsDraft(game.id, draft);
   const form = useForm({
     defaultValues: draft.values,
-    resolver: zodResolver(gameDetailsSchema),
+    resolver: createFormResolver(gameDetailsSchema),
     mode: "onChange",
   });
 

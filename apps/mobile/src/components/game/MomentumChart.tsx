@@ -1,11 +1,10 @@
 import { calculateMomentum, type Game, type MomentumPoint } from "@shotstone/domain";
 import { type TFunction, useTranslation } from "@shotstone/i18n";
-import { scaleLinear } from "d3-scale";
 import { useState } from "react";
 import { View } from "react-native";
 
 import { FontScaleLimit } from "../../theme";
-import { FadeIn, Text } from "../common";
+import { createLinearScale, FadeIn, Text } from "../common";
 import { MomentumPlot, type PlottedPoint } from "./MomentumPlot";
 
 const MAX_LABEL_COUNT = 11;
@@ -57,8 +56,8 @@ export function MomentumChart({ game, height = 124 }: { game: Game; height?: num
     (_, index) => (index + 1) * labelStep,
   );
 
-  const scaleX = scaleLinear([0, endCount], [2, width - LABEL_WIDTH / 2]);
-  const scaleY = scaleLinear(
+  const scaleX = createLinearScale([0, endCount], [2, width - LABEL_WIDTH / 2]);
+  const scaleY = createLinearScale(
     [Math.min(-1, ...differences), Math.max(1, ...differences)],
     [height - BOTTOM_MARGIN, TOP_MARGIN],
   );

@@ -1,7 +1,12 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type LeagueInput, leagueInputSchema } from "@shotstone/domain";
 import { type UseFormReturn, useForm } from "react-hook-form";
 
+import { createFormResolver } from "../common";
+
 export function useLeagueForm(defaultValues: LeagueInput): UseFormReturn<LeagueInput> {
-  return useForm({ defaultValues, resolver: zodResolver(leagueInputSchema), mode: "onChange" });
+  return useForm({
+    defaultValues,
+    resolver: createFormResolver(leagueInputSchema),
+    mode: "onChange",
+  });
 }

@@ -1,9 +1,9 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { type Profile, profileSchema } from "@shotstone/domain";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import type { z } from "zod";
 
 import { useUpdateProfile } from "../../queries/profileQueries";
+import { createFormResolver } from "../common";
 
 type ProfileFormState = {
   form: UseFormReturn<z.input<typeof profileSchema>, unknown, Profile>;
@@ -12,7 +12,7 @@ type ProfileFormState = {
 
 export function useProfileForm(profile: Profile): ProfileFormState {
   const { mutateAsync: updateProfile } = useUpdateProfile();
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: profile });
+  const form = useForm({ resolver: createFormResolver(profileSchema), defaultValues: profile });
 
   /** Saves only the edited fields, so that a name changed on the watch meanwhile is kept. */
   function saveProfile(values: Profile): Promise<void> {
