@@ -1,7 +1,7 @@
 import { calculateMomentum, type Game } from "@shotstone/domain";
-import { scaleLinear } from "d3-scale";
 import { View } from "react-native";
 
+import { createLinearScale } from "../common";
 import { MomentumPlot } from "../game";
 import { calculateEndWidth, SIDE_COLUMN_WIDTH } from "./ImageLinescore";
 import { ImageText } from "./ImageText";
@@ -20,7 +20,7 @@ export function ImageMomentum({ game }: { game: Game }) {
   const finalDifference = game.score.us - game.score.them;
   const differenceLabel = `${finalDifference > 0 ? "+" : "−"}${Math.abs(finalDifference)}`;
   const endWidth = calculateEndWidth(game);
-  const scaleY = scaleLinear(
+  const scaleY = createLinearScale(
     [Math.min(-1, ...differences), Math.max(1, ...differences)],
     [HEIGHT - MARGIN, MARGIN],
   );
