@@ -66,6 +66,7 @@ export const SCENARIOS = {
     profile: LONG_TEXT_PROFILE,
     listWatchGames: (now) => [createLongTextGame(now - 4 * HOUR_MS)],
   },
+  eightSeasons: { ...liveGame, description: "400 games", historyGameCount: 400 },
   largeDataset: { ...liveGame, description: "2,000 games", historyGameCount: LIFETIME_GAME_COUNT },
   newPhone: {
     ...firstLaunch,

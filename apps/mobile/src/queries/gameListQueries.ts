@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
 } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
@@ -19,8 +20,7 @@ import {
 import { sumGames } from "../repositories/gameSummaryRepository";
 import { listUsedNames, type UsedNameField } from "../repositories/usedNameRepository";
 
-/** Loading a further page drops the one at the other end, which bounds the list's memory. */
-export const MAX_PAGE_COUNT = 10;
+const GAME_PAGES_KEY = ["history", "gamePages"] as const;
 
 // Each search keystroke is a new query key: show the last result meanwhile, then release it.
 const FILTERED_QUERY_OPTIONS = { placeholderData: keepPreviousData, gcTime: 0 };
@@ -28,14 +28,27 @@ const FILTERED_QUERY_OPTIONS = { placeholderData: keepPreviousData, gcTime: 0 };
 export function useGamePages(filter: GameFilter): UseInfiniteQueryResult<InfiniteData<GamesPage>> {
   const { store } = useDevice();
   return useInfiniteQuery({
-    queryKey: ["history", "gamePages", filter],
+    queryKey: [...GAME_PAGES_KEY, filter],
     queryFn: ({ pageParam }) => getGamesPage(store, filter, pageParam),
     initialPageParam: FIRST_PAGE_CURSOR,
     getPreviousPageParam: (page) => page.previousCursor,
     getNextPageParam: (page) => page.nextCursor,
-    maxPages: MAX_PAGE_COUNT,
     ...FILTERED_QUERY_OPTIONS,
   });
+}
+
+/** Returns a function that keeps only `slice(start, end)` of the loaded pages of `filter`. */
+export function useSliceGamePages(filter: GameFilter): (start: number, end?: number) => void {
+  const queryClient = useQueryClient();
+  return (start, end) =>
+    queryClient.setQueryData<InfiniteData<GamesPage>>(
+      [...GAME_PAGES_KEY, filter],
+      (data) =>
+        data && {
+          pages: data.pages.slice(start, end),
+          pageParams: data.pageParams.slice(start, end),
+        },
+    );
 }
 
 export function useMatchingResults(filter: GameFilter): UseQueryResult<ResultCounts> {

@@ -7,6 +7,7 @@ export * from "./ConfirmDialog";
 export { createFormResolver } from "./createFormResolver";
 export { createLinearScale } from "./createLinearScale";
 export * from "./DateField";
+export * from "./DiscardChangesDialog";
 export * from "./DoubleTapGuard";
 export * from "./EmptyState";
 export * from "./ErrorState";

@@ -1,10 +1,10 @@
 import { useTranslation } from "@shotstone/i18n";
 import type { UseMutationResult } from "@tanstack/react-query";
-import type { ReactNode } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { type ReactNode, useState } from "react";
+import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
 import type { GameGroupType } from "../../queries/gameGroupQueries";
-import { Button, Sheet } from "../common";
+import { Button, DiscardChangesDialog, Sheet, useExclusiveAction } from "../common";
 
 export type NewGroupCallbacks = { onCreated: (groupId: string) => void; onClose: () => void };
 
@@ -24,20 +24,30 @@ export function NewGroupSheet<Input extends FieldValues>({
   onClose,
   children,
 }: NewGroupSheetProps<Input>) {
-  const { t } = useTranslation("seasons");
-
-  function handleSaved(groupId: string): void {
-    onCreated(groupId);
+  const { t } = useTranslation(["seasons", "common"]);
+  const { isDirty } = useFormState({ control: form.control });
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const createGroup = useExclusiveAction(async (input: Input) => {
+    onCreated(await saveGroup.mutateAsync(input));
     onClose();
-  }
+  });
 
   return (
-    <Sheet isVisible title={t(`${type}.new`)} onClose={onClose}>
+    <Sheet
+      isVisible
+      title={t(`${type}.new`)}
+      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+    >
       {children}
       <Button
         label={t(`${type}.create`)}
-        isLoading={form.formState.isSubmitting || saveGroup.isPending}
-        onPress={form.handleSubmit((input) => saveGroup.mutate(input, { onSuccess: handleSaved }))}
+        isLoading={saveGroup.isPending}
+        onPress={form.handleSubmit(createGroup)}
+      />
+      <DiscardChangesDialog
+        isVisible={isConfirmingClose}
+        onKeepEditing={() => setIsConfirmingClose(false)}
+        onDiscard={onClose}
       />
     </Sheet>
   );
