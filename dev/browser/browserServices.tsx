@@ -2,10 +2,9 @@ import type {
   AppServices,
   DatePickerProps,
   PickedFile,
-  PixelSize,
 } from "@shotstone/mobile/src/services/appServices";
-import { captureImage } from "@shotstone/mobile/src/services/captureImage";
-import type { View } from "react-native";
+
+import { captureBrowserImage } from "./captureBrowserImage";
 
 function downloadFile(fileName: string, url: string): void {
   Object.assign(document.createElement("a"), { href: url, download: fileName }).click();
@@ -40,19 +39,6 @@ function BrowserDatePicker({ label, date, maximumDate, onChange }: DatePickerPro
   );
 }
 
-/**
- * In a browser view-shot uses html2canvas, which misplaces text under a scaled ancestor. It copies the
- * page before its first await, so the preview's scale is restored within the same frame.
- */
-function captureUnscaledImage(view: View, size: PixelSize): Promise<string> {
-  const { style } = (view as unknown as HTMLElement).parentElement as HTMLElement;
-  const { transform } = style;
-  style.transform = "none";
-  const uriPromise = captureImage(view, size);
-  style.transform = transform;
-  return uriPromise;
-}
-
 type BrowserServices = Pick<
   AppServices,
   "captureImage" | "shareSheet" | "filePicker" | "DatePicker"
@@ -60,7 +46,7 @@ type BrowserServices = Pick<
 
 /** Replaces the services that do not work in a browser. Sharing downloads the file. */
 export const browserServices: BrowserServices = {
-  captureImage: captureUnscaledImage,
+  captureImage: captureBrowserImage,
   shareSheet: {
     shareImage: async ({ fileName, uri }) => downloadFile(fileName, uri),
     shareTextFile: async ({ fileName, mimeType, content }) =>

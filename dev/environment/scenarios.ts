@@ -5,6 +5,7 @@ import {
   createFinishedGame,
   createLiveGame,
   createLongTextGame,
+  createScoreOnlyGame,
   LONG_TEXT_PROFILE,
 } from "../sampleData/featuredGames";
 import type { GameScript } from "../sampleData/playSampleGame";
@@ -95,6 +96,12 @@ export const SCENARIOS = {
       },
     ],
     sync: "on",
+  },
+  scoreOnly: {
+    ...liveGame,
+    description: "One conceded game, with no stones logged",
+    historyGameCount: 0,
+    listWatchGames: (now) => [createScoreOnlyGame(now - 2.5 * HOUR_MS)],
   },
   threeGames: {
     ...liveGame,

@@ -61,6 +61,18 @@ export function createFinishedGame(startTime: number): GameScript {
   return { ...LEAGUE_GAME, startTime, ends: [...FIRST_FIVE_ENDS, ...LAST_THREE_ENDS] };
 }
 
+/** Lost 2–8 after five ends, by a player who logs no stones. */
+export function createScoreOnlyGame(startTime: number): GameScript {
+  const ends = [
+    createEnd("us", 1),
+    createEnd("them", 3),
+    createEnd("them", 2),
+    createEnd("us", 1),
+    createEnd("them", 3),
+  ];
+  return { ...LEAGUE_GAME, startTime, ends };
+}
+
 /** Fourteen ends, thirty stones in the first, and text at its limits, part of it right-to-left. */
 export function createLongTextGame(startTime: number): GameScript {
   const random = createRandom(1);

@@ -1,20 +1,22 @@
-import type { Download, Page } from "@playwright/test";
+import type { Download, Locator, Page } from "@playwright/test";
 
 import { openCard } from "./card";
 
-export const PREVIEW_NAME = /^Preview:/;
+export function getPreview(page: Page): Locator {
+  return page.getByRole("img", { name: /^Preview:/ });
+}
 
 /** Opens the composer for the finished game on Tonight. */
 export async function openGameShare(page: Page): Promise<void> {
   await page.getByRole("button", { name: "Full recap" }).click();
   await page.getByRole("button", { name: "Share", exact: true }).click();
-  await page.getByRole("img", { name: PREVIEW_NAME }).waitFor();
+  await getPreview(page).waitFor();
 }
 
 export async function openCardShare(page: Page): Promise<void> {
   await openCard(page);
   await page.getByRole("button", { name: "Share your card" }).click();
-  await page.getByRole("img", { name: PREVIEW_NAME }).waitFor();
+  await getPreview(page).waitFor();
 }
 
 /** Presses Share. The preview's share sheet downloads the file. */

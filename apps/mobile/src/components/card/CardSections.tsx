@@ -17,13 +17,13 @@ export function CardSections({ card }: { card: PlayerCard }) {
           <PlayerPanel card={card} />
           <LastFiveCard games={card.latestGames} />
           <TrendCard trend={card.trend} />
-          <GamePhaseCard counts={card.counts} />
         </>
       }
       right={
         <>
           <CallTurnCard counts={card.counts} />
           {card.practiceFocus && <PracticeCard focus={card.practiceFocus} />}
+          <GamePhaseCard counts={card.counts} />
           <HammerCard counts={card.counts} />
           <FirstHammerCard splits={card.firstHammerSplits} />
           <PositionCard splits={card.positionSplits} />

@@ -6,6 +6,16 @@ import { Pressable, View } from "react-native";
 import { Card, Text } from "../common";
 import { ResultBadge } from "../game";
 
+const SLOT_INDEXES = [0, 1, 2, 3, 4];
+
+function EmptySlot() {
+  return (
+    <View className="h-9 w-1/5 items-center justify-center">
+      <View className="h-2 w-2 rounded-full bg-border" />
+    </View>
+  );
+}
+
 function GameButton({ game }: { game: GameSummary }) {
   const { t } = useTranslation("game");
   const navigation = useNavigation();
@@ -37,9 +47,10 @@ export function LastFiveCard({ games }: { games: GameSummary[] }) {
       trailing={games.length > 1 && <Text variant="caption">{t("lastFive.order")}</Text>}
     >
       <View className="-mx-2 flex-row">
-        {games.map((game) => (
-          <GameButton key={game.id} game={game} />
-        ))}
+        {SLOT_INDEXES.map((index) => {
+          const game = games[index];
+          return game ? <GameButton key={index} game={game} /> : <EmptySlot key={index} />;
+        })}
       </View>
     </Card>
   );

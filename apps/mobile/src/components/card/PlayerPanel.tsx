@@ -57,7 +57,7 @@ export function PlayerPanel({ card }: { card: PlayerCard }) {
   return (
     <ScoreboardPanel hasRings={false}>
       <PlayerHeader card={card} />
-      <View accessible role="img" aria-label={describeHouse(t, counts)} className="-mt-3 gap-1">
+      <View accessible role="img" aria-label={describeHouse(t, counts)} className="-mt-2 gap-1">
         <View className="w-full max-w-[340px] self-center px-5">
           <FadeIn key={JSON.stringify(filter)}>
             <ShotHouse counts={counts} />

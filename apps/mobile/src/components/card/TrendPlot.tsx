@@ -1,6 +1,6 @@
 import type { TrendPoint } from "@shotstone/domain";
 import { useFormatters } from "@shotstone/i18n";
-import { curveMonotoneX, line } from "d3-shape";
+import { curveBasis, line } from "d3-shape";
 import dayjs from "dayjs";
 import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
@@ -27,7 +27,7 @@ export function TrendPlot({ points, width, height }: TrendPlotProps) {
     text: isMultiYear ? dayjs(startedAt).format("YYYY") : formatShortMonth(startedAt),
     x,
   }));
-  const averagePath = line().curve(curveMonotoneX)(
+  const averagePath = line().curve(curveBasis)(
     plottedPoints.map(({ x, averagePercent }) => [x, scaleY(averagePercent)]),
   );
   const labelProps = {

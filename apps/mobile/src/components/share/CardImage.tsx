@@ -6,29 +6,32 @@ import { formatHouseCaption } from "../card/houseText";
 import { joinLabels } from "../card/joinLabels";
 import { ShotHouse } from "../card/ShotHouse";
 import { ShotMarkerIcon } from "../card/ShotMarker";
+import { HouseIllustration } from "../game";
 import { ImageFrame } from "./ImageFrame";
 import { ImageRecord } from "./ImageRecord";
 import { ImageText } from "./ImageText";
 import type { CardImageContent } from "./imageContent";
 import { toPoints } from "./imageSize";
 
-const MAX_ONE_LINE_NAME_LENGTH = 16;
+const HOUSE_WIDTH = toPoints(680);
 
 function CardHeader({ names, counts }: CardImageContent) {
   const { t } = useTranslation("game");
   const { formatPercent } = useFormatters();
   const { percent, shotCount } = calculateShooting(counts);
-  const isNameLong = names.player.length > MAX_ONE_LINE_NAME_LENGTH;
+  const affiliation = joinLabels([names.team, names.club]);
 
   return (
     <View className="flex-row items-center" style={{ height: toPoints(176), gap: toPoints(40) }}>
       <View className="flex-1">
-        <ImageText size={isNameLong ? 52 : 80} weight="bold" numberOfLines={isNameLong ? 2 : 1}>
+        <ImageText size={80} fullSizeLength={12} numberOfLines={3} weight="bold">
           {names.player}
         </ImageText>
-        <ImageText size={40} color="textSecondary">
-          {joinLabels([names.team, names.club])}
-        </ImageText>
+        {affiliation !== "" && (
+          <ImageText size={40} fullSizeLength={34} numberOfLines={2} color="textSecondary">
+            {affiliation}
+          </ImageText>
+        )}
       </View>
       {shotCount > 0 && (
         <View className="items-end">
@@ -71,15 +74,21 @@ export function CardImage({ content }: { content: CardImageContent }) {
   return (
     <ImageFrame
       footer={
-        <ImageText size={40} weight="medium" color="textSecondary" numberOfLines={2}>
+        <ImageText
+          size={40}
+          fullSizeLength={48}
+          numberOfLines={2}
+          weight="medium"
+          color="textSecondary"
+        >
           {period}
         </ImageText>
       }
     >
       <CardHeader {...content} />
       <View className="items-center">
-        <View style={{ width: toPoints(680) }}>
-          <ShotHouse counts={counts} />
+        <View style={{ width: HOUSE_WIDTH, marginBottom: toPoints(8) }}>
+          {hasShots ? <ShotHouse counts={counts} /> : <HouseIllustration size={HOUSE_WIDTH} />}
         </View>
         {hasShots &&
           SHOT_CALLS.map((call) => <CallFigure key={call} counts={counts} call={call} />)}

@@ -25,6 +25,13 @@ const PILL_CLASS_NAMES = {
   tie: "bg-white/15",
 };
 
+const TEAM_NAME_PROPS = {
+  size: 48,
+  weight: "medium",
+  fullSizeLength: 30,
+  numberOfLines: 4,
+} as const;
+
 function GameHeader({ game, names }: GameImageContent) {
   const { t } = useTranslation("game");
   const date = useFormatters().formatLongDate(game.startedAt);
@@ -32,7 +39,7 @@ function GameHeader({ game, names }: GameImageContent) {
   const venue = joinLabels([names.event, names.club]);
 
   return (
-    <View className="flex-row items-center" style={{ height: toPoints(96), gap: toPoints(40) }}>
+    <View className="flex-row items-center" style={{ minHeight: toPoints(96), gap: toPoints(40) }}>
       <View
         className={`justify-center rounded-full ${PILL_CLASS_NAMES[status]}`}
         style={{ height: toPoints(72), paddingHorizontal: toPoints(32) }}
@@ -46,7 +53,13 @@ function GameHeader({ game, names }: GameImageContent) {
           {date}
         </ImageText>
         {venue !== "" && (
-          <ImageText size={34} color="textSecondary" className="text-right">
+          <ImageText
+            size={34}
+            fullSizeLength={44}
+            numberOfLines={2}
+            color="textSecondary"
+            className="text-right"
+          >
             {venue}
           </ImageText>
         )}
@@ -86,10 +99,10 @@ function GameScore({ game, names }: GameImageContent) {
         <TeamScore game={game} side="them" />
       </View>
       <View className="flex-row" style={{ gap: toPoints(48) }}>
-        <ImageText size={48} weight="medium" numberOfLines={2} className="flex-1 text-left">
+        <ImageText {...TEAM_NAME_PROPS} className="flex-1 text-left">
           {names.team ?? t("side.us")}
         </ImageText>
-        <ImageText size={48} weight="medium" numberOfLines={2} className="flex-1 text-right">
+        <ImageText {...TEAM_NAME_PROPS} className="flex-1 text-right">
           {names.opponent ?? t("side.them")}
         </ImageText>
       </View>
@@ -104,8 +117,14 @@ function PlayerShooting({ game, names }: GameImageContent) {
 
   if (percent === null) return null;
   return (
-    <View className="flex-row" style={{ gap: toPoints(12) }}>
-      <ImageText size={44} weight="semibold" className="shrink">
+    <View className="flex-row items-center" style={{ gap: toPoints(12) }}>
+      <ImageText
+        size={44}
+        fullSizeLength={18}
+        numberOfLines={3}
+        weight="semibold"
+        className="shrink"
+      >
         {names.player}
       </ImageText>
       <ImageText size={44} color="textSecondary" className="shrink-0">

@@ -47,7 +47,7 @@ export function ImageFrame({ hasRings = false, footer, children }: ImageFramePro
           <ImageDivider />
           <View
             className="flex-row items-center"
-            style={{ height: toPoints(140), gap: toPoints(14) }}
+            style={{ height: toPoints(152), gap: toPoints(14) }}
           >
             <View className="flex-1" style={{ marginRight: toPoints(32) }}>
               {footer}

@@ -29,6 +29,7 @@ export function ImageMomentum({ game }: { game: Game }) {
     x: Math.max(0, SIDE_COLUMN_WIDTH + (point.endNumber - 0.5) * endWidth) / PIXELS_PER_UNIT,
     y: scaleY(point.scoreDifference) / PIXELS_PER_UNIT,
   }));
+  const lastPointX = (points.at(-1)?.x ?? 0) * PIXELS_PER_UNIT;
 
   return (
     <View>
@@ -44,9 +45,9 @@ export function ImageMomentum({ game }: { game: Game }) {
           size={44}
           weight="bold"
           color={finalDifference > 0 ? "us" : "them"}
-          className="absolute right-0 text-center"
+          className="absolute"
           style={{
-            width: toPoints(SIDE_COLUMN_WIDTH),
+            left: toPoints(lastPointX + MARGIN),
             top: toPoints(scaleY(finalDifference) - MARGIN),
           }}
         >

@@ -13,7 +13,7 @@ const FULL_SIZE = { width: toPoints(IMAGE_SIZE.width), height: toPoints(IMAGE_SI
 const HORIZONTAL_INSET = 34;
 
 /** Leaves room for the switches and the Share button below the preview. */
-const MAX_HEIGHT_FRACTION = 0.54;
+const MAX_HEIGHT_FRACTION = 0.53;
 
 type ImagePreviewProps = {
   content: ImageContent;

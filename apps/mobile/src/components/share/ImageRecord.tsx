@@ -12,7 +12,7 @@ const BADGE_STYLE = { width: toPoints(72), height: toPoints(72) };
 type ImageRecordProps = Pick<CardImageContent, "counts" | "latestResults">;
 
 export function ImageRecord({ counts, latestResults }: ImageRecordProps) {
-  const { t } = useTranslation(["card", "game"]);
+  const { t } = useTranslation(["card", "game", "share"]);
 
   return (
     <View style={{ gap: toPoints(24), marginTop: toPoints(16) }}>
@@ -39,7 +39,7 @@ export function ImageRecord({ counts, latestResults }: ImageRecordProps) {
             {t("record.title")}
           </ImageText>
           <ImageText size={38} color="textSecondary">
-            {t("lastFive.title")}
+            {t("share:image.latestGames", { count: latestResults.length })}
           </ImageText>
         </View>
       </View>
