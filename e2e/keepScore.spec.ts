@@ -1,0 +1,87 @@
+import { logShot, pressButton, scoreEnds, startPhoneGame } from "./support/scoring";
+import { expect, test } from "./support/test";
+
+/** Long enough for the first tap's write to commit and for the next controls to appear. */
+const DOUBLE_TAP_DELAY_MS = 60;
+
+function doubleTapButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).dblclick({ delay: DOUBLE_TAP_DELAY_MS });
+}
+
+test("a whole game is scored on the phone with sync off", async ({ page, openScenario }) => {
+  test.slow();
+  await openScenario("syncOff");
+  await startPhoneGame(page, "Us");
+
+  for (const score of ["Us 2", "Them 1", "Blank", "Us 3", "Them 2", "Us 1", "Us 1", "Them 1"]) {
+    await logShot(page, "Draw, out-turn, good");
+    await scoreEnds(page, [score]);
+  }
+  await pressButton(page.getByRole("dialog", { name: "Finish as a 7–4 win?" }), "Finish game");
+
+  await pressButton(page, "Full recap");
+  await expect(page.getByRole("img", { name: "Total: Us 7, Them 4" })).toBeVisible();
+  await expect(page.getByRole("img", { name: "Draws: 75%, 8 shots" })).toBeVisible();
+});
+
+test.describe("during a game", () => {
+  test.beforeEach(async ({ page, openScenario }) => {
+    await openScenario("noGames");
+    await startPhoneGame(page, "Them");
+  });
+
+  test("a reload loses no end or stone", async ({ page, openScenario }) => {
+    await scoreEnds(page, ["Them 2"]);
+    await logShot(page, "Hit, in-turn, fair");
+    await page.getByLabel("1 stone this end").waitFor();
+
+    await openScenario("noGames");
+
+    await pressButton(page, "Continue scoring");
+    await expect(page.getByLabel("1 stone this end")).toBeVisible();
+    await expect(page.getByRole("img", { name: "Total: Us 0, Them 2" })).toBeVisible();
+  });
+
+  test("every control fits on a 320 × 568 phone", async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await pressButton(page, "Draw");
+    await pressButton(page, "Draw, out-turn");
+
+    await expect(page.getByRole("img", { name: "Us: 0" })).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole("button", { name: "End score" })).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a double tap on the turn and on the result logs only the chosen shot", async ({ page }) => {
+    await pressButton(page, "Hit");
+
+    await doubleTapButton(page, "Hit, out-turn");
+    await doubleTapButton(page, "Hit, out-turn, fair");
+
+    await pressButton(page, "Edit score");
+    await expect(page.getByRole("button", { name: /-turn/ })).toHaveAccessibleName(
+      "Hit, out-turn, fair",
+    );
+  });
+
+  test("a double tap on Undo last removes one shot", async ({ page }) => {
+    await logShot(page, "Draw, in-turn, good");
+    await logShot(page, "Hit, in-turn, miss");
+
+    await doubleTapButton(page, "Undo last");
+
+    await pressButton(page, "Edit score");
+    await expect(page.getByRole("button", { name: /-turn/ })).toHaveAccessibleName(
+      "Draw, in-turn, good",
+    );
+  });
+
+  test("a double tap on Blank scores one end", async ({ page }) => {
+    await pressButton(page, "End score");
+
+    await doubleTapButton(page, "Blank end");
+
+    await pressButton(page, "End score");
+    await expect(page.getByRole("heading", { name: "End 2 · Who scored?" })).toBeVisible();
+  });
+});
