@@ -4,6 +4,7 @@ import type { AppServices } from "@shotstone/mobile/src/services/appServices";
 import { systemServices } from "@shotstone/mobile/src/services/systemServices";
 import { useMemo } from "react";
 import { Platform, View } from "react-native";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { browserServices } from "./browser/browserServices";
 import type { DevEnvironment } from "./environment/createDevEnvironment";
@@ -17,13 +18,15 @@ export function DevApp({ environment }: { environment: DevEnvironment }) {
   const services = useMemo(() => createDevServices(environment), [environment]);
 
   return (
-    <UiProviders>
-      <View className="flex-1 flex-row">
-        <View testID="app" className="flex-1">
-          <App services={services} />
+    <KeyboardProvider>
+      <UiProviders>
+        <View className="flex-1 flex-row">
+          <View testID="app" className="flex-1">
+            <App services={services} />
+          </View>
+          <DevPanel environment={environment} />
         </View>
-        <DevPanel environment={environment} />
-      </View>
-    </UiProviders>
+      </UiProviders>
+    </KeyboardProvider>
   );
 }

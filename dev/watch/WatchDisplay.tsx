@@ -1,6 +1,7 @@
+import type { WatchSettings } from "@shotstone/domain";
 import { useFailedWriteToast } from "@shotstone/mobile/src/components/app/useFailedWriteToast";
 import { useDevice } from "@shotstone/mobile/src/device/DeviceProvider";
-import { useTonightGames } from "@shotstone/mobile/src/queries/gameQueries";
+import { useGame, useTonightGames } from "@shotstone/mobile/src/queries/gameQueries";
 import { useWatchSettings } from "@shotstone/mobile/src/queries/profileQueries";
 import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
 
@@ -9,6 +10,12 @@ import { HomePage } from "./home/HomePage";
 import { SyncQuestionPage } from "./home/SyncQuestionPage";
 import { WatchFace } from "./WatchFace";
 import { useSyncQuestion } from "./watchQueries";
+
+/** Reads the game through `useGame`, the query that the scoring hooks wait for after a write. */
+function LiveGame({ gameId, settings }: { gameId: string; settings: WatchSettings }) {
+  const { data: game } = useGame(gameId);
+  return game ? <LiveGamePages game={game} settings={settings} /> : null;
+}
 
 type WatchDisplayProps = {
   storage: KeyValueStorage;
@@ -29,6 +36,6 @@ export function WatchDisplay({ storage, isFaceVisible, onOpenApp }: WatchDisplay
   const liveGame = game?.status === "live" && game.scoringDeviceId === store.deviceId ? game : null;
   if (isFaceVisible) return <WatchFace game={liveGame} onOpenApp={onOpenApp} />;
   if (!isAnswered) return <SyncQuestionPage onAnswer={saveAnswer} />;
-  if (liveGame) return <LiveGamePages key={liveGame.id} game={liveGame} settings={settings} />;
+  if (liveGame) return <LiveGame gameId={liveGame.id} settings={settings} />;
   return <HomePage settings={settings} />;
 }

@@ -1,10 +1,16 @@
-import type { GameSummary, WatchSettings } from "@shotstone/domain";
+import {
+  type GameSummary,
+  MAX_BUTTON_SCALE,
+  MIN_BUTTON_SCALE,
+  type WatchSettings,
+} from "@shotstone/domain";
 import { useDevice } from "@shotstone/mobile/src/device/DeviceProvider";
 import type { Device } from "@shotstone/mobile/src/device/openDevice";
 import type { PreferenceKey } from "@shotstone/mobile/src/queries/usePreference";
 import { listLatestGames } from "@shotstone/mobile/src/repositories/gameSummaryRepository";
 import type { LocalStore } from "@shotstone/mobile/src/repositories/localStore";
 import {
+  getWatchSettings,
   updateProfile,
   updateWatchSettings,
 } from "@shotstone/mobile/src/repositories/profileRepository";
@@ -28,6 +34,20 @@ export function useUpdateWatchSettings(): UseMutationResult<void, Error, Partial
   const device = useDevice();
   return useMutation({
     mutationFn: (changes) => updateWatchSettings(getSettingsStore(device), changes),
+  });
+}
+
+/** Changes the stored scale by one tenth. The scope queues quick steps, so that each one counts. */
+export function useStepButtonScale(): UseMutationResult<void, Error, 1 | -1> {
+  const device = useDevice();
+  return useMutation({
+    scope: { id: "buttonScale" },
+    async mutationFn(direction) {
+      const settings = await getWatchSettings(device.store);
+      const scale = (Math.round(settings.buttonScale * 10) + direction) / 10;
+      const buttonScale = Math.min(Math.max(scale, MIN_BUTTON_SCALE), MAX_BUTTON_SCALE);
+      await updateWatchSettings(getSettingsStore(device), { buttonScale });
+    },
   });
 }
 

@@ -7,40 +7,42 @@ import { openWatch, SIDE_BY_SIDE_VIEWPORT } from "../support/watch";
 
 const CROWN_TO_MAXIMUM = Array(6).fill("Turn the crown up");
 
-/** By scenario: each screenshot's name, and the controls that lead to it from the previous one. */
-const SEQUENCES: Record<string, Record<string, (string | RegExp)[]>> = {
-  firstLaunch: {
-    "sync-question": [],
-    "home-sync-off": ["Not now"],
-    hammer: ["Start Game"],
-    "next-game": ["Fours · 8 ends"],
-    discard: ["Back", /^Us,/, "Finish game"],
-  },
-  finishedGame: {
-    home: [],
-    settings: [/^Settings/],
-    "button-size": [/^Button size/],
-    name: ["OK", /^Name/],
-    "face-no-game": ["Watch face"],
-  },
-  liveGame: {
-    turn: ["Draw"],
-    result: ["Draw, in-turn"],
-    call: ["Draw, in-turn, good"],
-    finish: ["Finish game"],
-    scorer: ["Score end"],
-    points: ["Us", "2 points"],
-    menu: ["Save", /More$/],
-    edit: ["Edit"],
-    "edit-shot": ["Hit · Out Perfect"],
-    "edit-end": ["Back", /^End 5/],
-    "delete-end": ["Delete end"],
-    "call-large": ["Cancel", "Back", "Back", ...CROWN_TO_MAXIMUM],
-    "result-large": ["Hit", "Hit, out-turn"],
-    "last-end": ["Hit, out-turn, fair", "End score", "Blank end", "End score", "Blank end"],
-    face: ["Watch face"],
-  },
-  idleGame: { idle: [] },
+type WatchState = [name: string, controlNames: (string | RegExp)[], expectedText: string];
+
+/** By scenario: each state, with the controls that lead to it from the previous one. */
+const SEQUENCES: Record<string, WatchState[]> = {
+  firstLaunch: [
+    ["sync-question", [], "Sync with iCloud?"],
+    ["home-sync-off", ["Not now"], "Sync is off"],
+    ["hammer", ["Start Game"], "Who has the hammer?"],
+    ["next-game", ["Fours · 8 ends"], "Next game"],
+    ["discard", ["Back", /^Us,/, "Finish game"], "Discard game"],
+  ],
+  finishedGame: [
+    ["home", [], "Last game"],
+    ["settings", [/^Settings/], "Haptics"],
+    ["button-size", [/^Button size/], "Larger"],
+    ["name", ["OK", /^Name/], "Your name"],
+    ["face-no-game", ["Watch face"], "No game in progress"],
+  ],
+  liveGame: [
+    ["turn", ["Draw"], "Out"],
+    ["result", ["Draw, in-turn"], "Perfect"],
+    ["call", ["Draw, in-turn, good"], "End score"],
+    ["finish", ["Finish game"], "Score end"],
+    ["scorer", ["Score end"], "Blank"],
+    ["points", ["Us", "2 points"], "Save"],
+    ["menu", ["Save", /More$/], "More"],
+    ["edit", ["Edit"], "End 7"],
+    ["edit-shot", ["Hit · Out Perfect"], "Delete shot"],
+    ["edit-end", ["Back", /^End 5/], "Add shot"],
+    ["delete-end", ["Delete end"], "Cancel"],
+    ["call-large", ["Cancel", "Back", "Back", ...CROWN_TO_MAXIMUM], "1.6×"],
+    ["result-large", ["Hit", "Hit, out-turn"], "Perfect"],
+    ["last-end", [/fair$/, "End score", "Blank end", "End score", "Blank end"], "Extra end"],
+    ["face", ["Watch face"], "US 7"],
+  ],
+  idleGame: [["idle", [], "Resume"]],
 };
 
 defineScreenStates("watch", [{ name: "panel", scenario: "liveGame", navigate: openWatch }]);
@@ -52,12 +54,13 @@ for (const [scenario, sequence] of Object.entries(SEQUENCES)) {
     const watch = await openWatch(page);
     const panel = page.getByRole("complementary");
 
-    for (const [stateName, controlNames] of Object.entries(sequence)) {
+    for (const [stateName, controlNames, expectedText] of sequence) {
       await watch.getByText(/^Shot \d/).waitFor({ state: "hidden" });
       for (const name of controlNames) {
         const button = panel.getByRole("button", { name, exact: true });
         await button.or(panel.getByRole("switch", { name })).click();
       }
+      await panel.getByText(expectedText, { exact: true }).waitFor();
       await waitForStableDom(page);
       await watch.screenshot({
         path: path.join(__dirname, `../screenshots/watch-${stateName}.png`),

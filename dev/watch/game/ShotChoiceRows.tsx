@@ -1,8 +1,5 @@
 import type { IconComponent } from "@shotstone/mobile/src/components/common";
-import {
-  type ShotChoice,
-  useShotChoices,
-} from "@shotstone/mobile/src/components/scoring/useShotChoices";
+import { useShotChoices } from "@shotstone/mobile/src/components/scoring/useShotChoices";
 import type { ShotEntry } from "@shotstone/mobile/src/components/scoring/useShotEntry";
 import Target from "lucide-react-native/icons/target";
 import Zap from "lucide-react-native/icons/zap";
@@ -11,8 +8,8 @@ import { WatchButton } from "../parts/WatchButton";
 import { WatchButtonRow } from "../parts/WatchButtonRow";
 import { useButtonScale } from "../settings/useButtonScale";
 
-const ICONS: Partial<Record<ShotChoice["value"], IconComponent>> = { draw: Target, hit: Zap };
-const SHORT_LABELS: Partial<Record<ShotChoice["value"], string>> = { in: "In", out: "Out" };
+const ICONS: Record<string, IconComponent> = { draw: Target, hit: Zap };
+const SHORT_LABELS: Record<string, string> = { in: "In", out: "Out" };
 
 /** The font size at a button scale of 1, and the largest that fits a button's width. */
 const LABEL_SIZES = {
@@ -22,9 +19,11 @@ const LABEL_SIZES = {
 };
 
 export function ShotChoiceRows({ shotEntry }: { shotEntry: ShotEntry }) {
-  const rows = useShotChoices(shotEntry);
+  const { calls, turns, resultRows } = useShotChoices(shotEntry);
   const { scale } = useButtonScale();
-  const { base, max } = LABEL_SIZES[shotEntry.draft.step];
+  const { step } = shotEntry.draft;
+  const rows = { call: [calls], turn: [turns], result: resultRows }[step];
+  const { base, max } = LABEL_SIZES[step];
 
   return rows.map((row) => (
     <WatchButtonRow key={row[0]?.value}>

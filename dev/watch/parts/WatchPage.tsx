@@ -28,10 +28,10 @@ export function WatchPage({ title, message, onBack, children }: WatchPageProps) 
         )}
         <Text
           role="heading"
-          size={18}
+          size={17}
           weight="semibold"
           color="accent"
-          className={`flex-1 py-1.5 text-center ${onBack ? "pr-4" : "px-3"}`}
+          className={`flex-1 py-1.5 text-center ${onBack ? "pr-5" : "px-3"}`}
         >
           {title}
         </Text>

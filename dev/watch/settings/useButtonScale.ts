@@ -1,7 +1,7 @@
 import { MAX_BUTTON_SCALE, MIN_BUTTON_SCALE } from "@shotstone/domain";
 import { useWatchSettings } from "@shotstone/mobile/src/queries/profileQueries";
 
-import { useUpdateWatchSettings } from "../watchQueries";
+import { useStepButtonScale } from "../watchQueries";
 
 type ButtonScale = {
   scale: number;
@@ -9,19 +9,18 @@ type ButtonScale = {
   label: string;
   canDecrease: boolean;
   canIncrease: boolean;
-  /** Changes the scale by one tenth. */
   stepScale(direction: 1 | -1): void;
 };
 
 export function useButtonScale(): ButtonScale {
   const scale = useWatchSettings().data?.buttonScale ?? MIN_BUTTON_SCALE;
-  const { mutate } = useUpdateWatchSettings();
+  const { mutate } = useStepButtonScale();
 
   return {
     scale,
     label: `${scale.toFixed(1)}×`,
     canDecrease: scale > MIN_BUTTON_SCALE,
     canIncrease: scale < MAX_BUTTON_SCALE,
-    stepScale: (direction) => mutate({ buttonScale: (Math.round(scale * 10) + direction) / 10 }),
+    stepScale: mutate,
   };
 }

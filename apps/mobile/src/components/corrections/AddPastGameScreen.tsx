@@ -1,4 +1,4 @@
-import { getLocalDate } from "@shotstone/domain";
+import { getLocalDate, isPastPlannedEnds } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import { useRef } from "react";
 import { useController, useForm } from "react-hook-form";
@@ -33,6 +33,7 @@ export function AddPastGameScreen({ navigation }: StackScreenProps<"AddPastGame"
   const { field: date } = useController({ control: form.control, name: "date" });
   const { field: setup } = useController({ control: form.control, name: "setup" });
   const { field: ends, fieldState } = useController({ control: form.control, name: "ends" });
+  const previewGame = buildPreviewGame(setup.value, ends.value);
   const endsError = t(ends.value.length === 0 ? "pastGame.noEnds" : "pastGame.tooManyPoints");
 
   async function saveGame(values: PastGameFormValues): Promise<void> {
@@ -57,10 +58,16 @@ export function AddPastGameScreen({ navigation }: StackScreenProps<"AddPastGame"
         value={setup.value.hammerFirstEnd}
         onChange={(hammerFirstEnd) => setup.onChange({ ...setup.value, hammerFirstEnd })}
       />
-      <FieldLabel label={t("pastGame.nextEnd", { number: ends.value.length + 1 })} />
+      <FieldLabel
+        label={
+          isPastPlannedEnds(previewGame)
+            ? t("pastGame.extraEnd")
+            : t("pastGame.nextEnd", { number: ends.value.length + 1 })
+        }
+      />
       {fieldState.invalid && <FieldError error={endsError} />}
       <ScoreboardPanel hasRings={false}>
-        <Linescore game={buildPreviewGame(setup.value, ends.value)} />
+        <Linescore game={previewGame} />
       </ScoreboardPanel>
       <LinescoreKeypad
         gameFormat={setup.value.gameFormat}

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { FontScaleLimit } from "../../theme";
-import { Button, DoubleTapGuard, SegmentedControl } from "../common";
+import { Button, SegmentedControl } from "../common";
 
 type ShotFormProps = {
   initialShot?: ShotInput;
@@ -20,7 +20,7 @@ export function ShotForm({ initialShot, onSave, onDelete }: ShotFormProps) {
   const shot = call && turn && result && { call, turn, result };
 
   return (
-    <DoubleTapGuard className="gap-3">
+    <>
       <SegmentedControl
         label={t("edit.call")}
         options={SHOT_CALLS.map((value) => ({ value, label: t(`game:call.${value}`) }))}
@@ -59,6 +59,6 @@ export function ShotForm({ initialShot, onSave, onDelete }: ShotFormProps) {
           className="min-w-[45%] grow"
         />
       </View>
-    </DoubleTapGuard>
+    </>
   );
 }

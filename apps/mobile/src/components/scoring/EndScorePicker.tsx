@@ -2,7 +2,7 @@ import { type End, type EndScore, type GameFormat, SIDES } from "@shotstone/doma
 import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
-import { Button, DoubleTapGuard, FieldLabel } from "../common";
+import { Button, FieldLabel } from "../common";
 import { ChoiceButton } from "./ChoiceButton";
 import { listPointRows, useEndScoreEntry } from "./useEndScoreEntry";
 
@@ -18,7 +18,7 @@ export function EndScorePicker({ gameFormat, end, onSave }: EndScorePickerProps)
   const entry = useEndScoreEntry(onSave, end);
 
   return (
-    <DoubleTapGuard className="gap-4">
+    <View className="gap-4">
       <View className="min-h-[72px] flex-row gap-2">
         {SIDES.map((side) => (
           <ChoiceButton
@@ -57,6 +57,6 @@ export function EndScorePicker({ gameFormat, end, onSave }: EndScorePickerProps)
         isDisabled={!entry.canSave}
         onPress={entry.saveScore}
       />
-    </DoubleTapGuard>
+    </View>
   );
 }

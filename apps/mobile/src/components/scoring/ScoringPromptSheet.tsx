@@ -17,20 +17,22 @@ export function ScoringPromptSheet({ game, scoring }: { game: Game; scoring: Sco
       title={question?.title ?? t("endScore.title", { number: getCurrentEndNumber(game) })}
       onClose={scoring.closePrompt}
     >
-      {question ? (
-        <DoubleTapGuard className="gap-2">
-          {question.message !== undefined && (
-            <Text color="textSecondary" className="px-1 pb-3">
-              {question.message}
-            </Text>
-          )}
-          {question.actions.map((action) => (
-            <Button key={action.label} {...action} />
-          ))}
-        </DoubleTapGuard>
-      ) : (
-        <EndScorePicker gameFormat={game.gameFormat} onSave={scoring.scoreEnd} />
-      )}
+      <DoubleTapGuard contentKey={scoring.controlsKey} className="gap-2">
+        {question ? (
+          <>
+            {question.message !== undefined && (
+              <Text color="textSecondary" className="px-1 pb-3">
+                {question.message}
+              </Text>
+            )}
+            {question.actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </>
+        ) : (
+          <EndScorePicker gameFormat={game.gameFormat} onSave={scoring.scoreEnd} />
+        )}
+      </DoubleTapGuard>
     </Sheet>
   );
 }

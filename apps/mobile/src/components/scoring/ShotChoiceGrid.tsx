@@ -1,50 +1,65 @@
+import type { ShotCall, ShotTurn } from "@shotstone/domain";
+import { useTranslation } from "@shotstone/i18n";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Target from "lucide-react-native/icons/target";
 import Zap from "lucide-react-native/icons/zap";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 
-import { Icon } from "../common";
+import { Icon, Text } from "../common";
 import { ResultRing } from "../game";
 import { ChoiceButton } from "./ChoiceButton";
 import { type ShotChoice, useShotChoices } from "./useShotChoices";
 import type { ShotEntry } from "./useShotEntry";
 
-function ChoiceGraphic({ value, size }: { value: ShotChoice["value"]; size: number }) {
-  switch (value) {
-    case "draw":
-      return <Icon icon={Target} size={size} color="accent" />;
-    case "hit":
-      return <Icon icon={Zap} size={size} color="accent" />;
-    // The direction of each turn depends on the throwing hand, so no arrow is right for everyone.
-    case "in":
-    case "out":
-      return null;
-    default:
-      return <ResultRing result={value} size={size} />;
-  }
+const ICONS = { draw: Target, hit: Zap, in: RotateCw, out: RotateCcw };
+
+/** Spans the width, so that either thumb reaches it. */
+function WideChoiceButton({ choice }: { choice: ShotChoice<ShotCall | ShotTurn> }) {
+  const { t } = useTranslation("scoring");
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={choice.spokenLabel}
+      onPress={choice.onPress}
+      className="grow flex-row items-center gap-4 rounded-card border border-border bg-surface px-[7%] py-2 active:opacity-60"
+    >
+      <View className="h-[68px] w-[68px] items-center justify-center rounded-full bg-accent-tint">
+        <Icon icon={ICONS[choice.value]} size={36} color="accent" />
+      </View>
+      <View className="flex-1">
+        <Text size={26} weight="semibold">
+          {choice.label}
+        </Text>
+        <Text variant="secondary">{t(`choiceHint.${choice.value}`)}</Text>
+      </View>
+    </Pressable>
+  );
 }
 
 type ShotChoiceGridProps = { shotEntry: ShotEntry; isCompact: boolean };
 
-/** The buttons of the current step. They grow to fill the available height. */
+/** The buttons of the current step. They grow to fill the parent's height. */
 export function ShotChoiceGrid({ shotEntry, isCompact }: ShotChoiceGridProps) {
-  const rows = useShotChoices(shotEntry);
+  const { calls, turns, resultRows } = useShotChoices(shotEntry);
+  const { step } = shotEntry.draft;
 
-  return (
-    <View className="grow gap-2.5">
-      {rows.map((row) => (
-        <View key={row[0]?.value} className="grow flex-row gap-2.5">
-          {row.map(({ value, label, spokenLabel, onPress }) => (
-            <ChoiceButton
-              key={value}
-              label={label}
-              accessibilityLabel={spokenLabel}
-              labelSize={rows.length === 1 ? 24 : 20}
-              graphic={<ChoiceGraphic value={value} size={isCompact ? 36 : 46} />}
-              onPress={onPress}
-            />
-          ))}
-        </View>
+  if (step !== "result") {
+    const choices = step === "call" ? calls : turns;
+    return choices.map((choice) => <WideChoiceButton key={choice.value} choice={choice} />);
+  }
+  return resultRows.map((row) => (
+    <View key={row[0]?.value} className="grow flex-row gap-2.5">
+      {row.map(({ value, label, spokenLabel, onPress }) => (
+        <ChoiceButton
+          key={value}
+          label={label}
+          accessibilityLabel={spokenLabel}
+          graphic={<ResultRing result={value} size={isCompact ? 34 : 50} />}
+          onPress={onPress}
+        />
       ))}
     </View>
-  );
+  ));
 }

@@ -1,8 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type Game, summarizeGame } from "@shotstone/domain";
 import { useKeepAwake } from "expo-keep-awake";
-import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
 
 import { useFontScale, useIsTablet } from "../../theme";
 import { DoubleTapGuard } from "../common";
@@ -27,7 +26,7 @@ export function ShotLogger({ game }: { game: Game }) {
   const scoring = useScoring(game);
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
-  const isCompact = useSafeAreaFrame().height / useFontScale() < FULL_SCOREBOARD_MIN_HEIGHT;
+  const isCompact = useWindowDimensions().height / useFontScale() < FULL_SCOREBOARD_MIN_HEIGHT;
 
   return (
     <View className={isTablet ? "grow flex-row gap-4" : "grow gap-2"}>
@@ -38,7 +37,7 @@ export function ShotLogger({ game }: { game: Game }) {
       </View>
       <DoubleTapGuard
         contentKey={scoring.controlsKey}
-        className={isTablet ? "flex-1 gap-2.5" : "grow gap-2.5"}
+        className={isTablet ? "max-h-[640px] flex-1 gap-2.5" : "grow gap-2.5"}
       >
         <View className="-mb-1 min-h-11 justify-center">
           <ShotStepHeader game={game} scoring={scoring} />

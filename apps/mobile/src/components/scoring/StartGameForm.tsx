@@ -2,8 +2,7 @@ import { SIDES, type Side } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import Hammer from "lucide-react-native/icons/hammer";
 import { useState } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
 
 import { useStartGame } from "../../queries/scoringQueries";
 import type { GameOptions } from "../../repositories/ownGameRepository";
@@ -19,7 +18,7 @@ type StartGameFormProps = { defaultOptions: GameOptions; onStarted: (gameId: str
 /** Answering the hammer question starts the game. */
 export function StartGameForm({ defaultOptions, onStarted }: StartGameFormProps) {
   const { t } = useTranslation(["scoring", "game"]);
-  const isTall = useSafeAreaFrame().height >= LARGE_ILLUSTRATION_MIN_HEIGHT;
+  const isTall = useWindowDimensions().height >= LARGE_ILLUSTRATION_MIN_HEIGHT;
   const [options, setOptions] = useState(defaultOptions);
   const { mutate } = useStartGame();
 
@@ -30,7 +29,7 @@ export function StartGameForm({ defaultOptions, onStarted }: StartGameFormProps)
   return (
     <DoubleTapGuard className="grow gap-3">
       <View className="grow items-center justify-center">
-        <HouseIllustration size={isTall ? 200 : 88} />
+        <HouseIllustration size={isTall ? 240 : 104} />
       </View>
       <GameOptionFields
         options={options}

@@ -5,39 +5,36 @@ import {
   NotificationFeedbackType,
   notificationAsync,
 } from "expo-haptics";
-import { useRef } from "react";
 
+import { useDevice } from "../../device/DeviceProvider";
 import { useGameCommand } from "../../queries/gameQueries";
+import { useExclusiveAction } from "../common";
+
+const HAPTIC_CALLBACKS = {
+  onSuccess: () => impactAsync(ImpactFeedbackStyle.Light),
+  onError: () => notificationAsync(NotificationFeedbackType.Error),
+};
 
 export type GameWriter = {
-  /** Calls `onSaved` once the write is committed. Does nothing while another write is pending. */
+  /** Calls `onSaved` once the change is committed and loaded. Ignored during another write. */
   saveCommand(command: GameCommand, onSaved?: () => void): void;
   /** When the latest write was submitted, or 0 before the first. */
   submittedAt: number;
 };
 
+type Write = { command: GameCommand; onSaved?: () => void };
+
 /** Writes to a game one command at a time, and reports each outcome with a haptic. */
 export function useGameWriter(gameId: string, hasHaptics = true): GameWriter {
-  const { mutate, submittedAt } = useGameCommand(gameId);
-  // The mutation's isPending is updated asynchronously, which is too late for a double tap.
-  const isPendingRef = useRef(false);
+  const { queryClient } = useDevice();
+  const { mutateAsync, submittedAt } = useGameCommand(gameId);
 
-  function saveCommand(command: GameCommand, onSaved?: () => void): void {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
-    mutate(command, {
-      onSuccess() {
-        if (hasHaptics) void impactAsync(ImpactFeedbackStyle.Light);
-        onSaved?.();
-      },
-      onError() {
-        if (hasHaptics) void notificationAsync(NotificationFeedbackType.Error);
-      },
-      onSettled() {
-        isPendingRef.current = false;
-      },
-    });
-  }
+  const runWrite = useExclusiveAction(async ({ command, onSaved }: Write) => {
+    await mutateAsync(command, hasHaptics ? HAPTIC_CALLBACKS : undefined);
+    // Joins the refetch that the commit started, so that the next tap acts on the changed game.
+    await queryClient.refetchQueries({ queryKey: ["game", gameId] }, { cancelRefetch: false });
+    onSaved?.();
+  });
 
-  return { saveCommand, submittedAt };
+  return { saveCommand: (command, onSaved) => void runWrite({ command, onSaved }), submittedAt };
 }

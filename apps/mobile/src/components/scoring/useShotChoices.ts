@@ -1,4 +1,10 @@
-import { SHOT_CALLS, SHOT_TURNS, type ShotInput, type ShotResult } from "@shotstone/domain";
+import {
+  SHOT_CALLS,
+  SHOT_TURNS,
+  type ShotCall,
+  type ShotResult,
+  type ShotTurn,
+} from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 
 import type { ShotEntry } from "./useShotEntry";
@@ -8,16 +14,22 @@ const RESULT_ROWS: ShotResult[][] = [
   ["fair", "poor", "miss"],
 ];
 
-export type ShotChoice = {
-  value: ShotInput[keyof ShotInput];
+export type ShotChoice<Value> = {
+  value: Value;
   label: string;
   /** Includes the earlier taps, such as "Hit, out-turn". */
   spokenLabel: string;
   onPress: () => void;
 };
 
-/** Returns the buttons of the current step, by row. */
-export function useShotChoices(shotEntry: ShotEntry): ShotChoice[][] {
+type ShotChoices = {
+  calls: ShotChoice<ShotCall>[];
+  turns: ShotChoice<ShotTurn>[];
+  resultRows: ShotChoice<ShotResult>[][];
+};
+
+/** Returns the buttons of each step. */
+export function useShotChoices(shotEntry: ShotEntry): ShotChoices {
   const { t } = useTranslation("game");
   const { draft, selectCall, selectTurn, selectResult } = shotEntry;
   const earlierLabels = [
@@ -25,25 +37,22 @@ export function useShotChoices(shotEntry: ShotEntry): ShotChoice[][] {
     ...(draft.step === "result" ? [t(`turn.${draft.turn}`)] : []),
   ];
 
-  function createChoice<Value extends ShotChoice["value"]>(
+  function createChoice<Value>(
     value: Value,
     label: string,
     selectValue: (value: Value) => void,
-  ): ShotChoice {
+  ): ShotChoice<Value> {
     const spokenLabel = [...earlierLabels, label]
       .map((text, index) => (index === 0 ? text : text.toLowerCase()))
       .join(", ");
     return { value, label, spokenLabel, onPress: () => selectValue(value) };
   }
 
-  switch (draft.step) {
-    case "call":
-      return [SHOT_CALLS.map((call) => createChoice(call, t(`call.${call}`), selectCall))];
-    case "turn":
-      return [SHOT_TURNS.map((turn) => createChoice(turn, t(`turn.${turn}`), selectTurn))];
-    case "result":
-      return RESULT_ROWS.map((row) =>
-        row.map((result) => createChoice(result, t(`rating.${result}`), selectResult)),
-      );
-  }
+  return {
+    calls: SHOT_CALLS.map((call) => createChoice(call, t(`call.${call}`), selectCall)),
+    turns: SHOT_TURNS.map((turn) => createChoice(turn, t(`turn.${turn}`), selectTurn)),
+    resultRows: RESULT_ROWS.map((row) =>
+      row.map((result) => createChoice(result, t(`rating.${result}`), selectResult)),
+    ),
+  };
 }

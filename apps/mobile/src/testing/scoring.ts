@@ -1,0 +1,31 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { pressButton } from "./pressButton";
+
+export async function selectRadio(name) {
+  await userEvent.press(await screen.findByRole("radio", { name }));
+}
+
+/** `shot` is written "Draw, in-turn, good", which is also the label of its third tap. */
+export async function tapShot(shot) {
+  const [call, turn] = shot.split(", ");
+  await pressButton(call);
+  await pressButton(`${call}, ${turn}`);
+  await pressButton(shot);
+}
+
+/** Starts a game from Tonight, with the hammer, and waits for the logger. */
+export async function startPhoneGame() {
+  await pressButton("Keep score on this phone");
+  await pressButton("Us, we have the hammer");
+  await screen.findByText("What was the call?");
+}
+
+/** Blanks the first end from the logger, then finishes the game. */
+export async function finishAfterOneEnd() {
+  await pressButton("End score");
+  await pressButton("Blank end");
+  await screen.findByText("End 2 of 8");
+  await pressButton("Finish game");
+  await userEvent.press(screen.getByText("Finish game"));
+}
