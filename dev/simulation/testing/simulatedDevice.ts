@@ -11,6 +11,8 @@ export class InjectedStorageError extends Error {}
 
 export async function openSimulatedDevice({ name, network, clockOffset, createId }) {
   const connection = await openSqlJsConnection();
+  // Avoids the WAL's shared memory, which sql.js never frees and exhausts after 16,000 databases.
+  await connection.runScript("PRAGMA locking_mode = EXCLUSIVE");
   let statementsUntilFailure = Number.POSITIVE_INFINITY;
   const database = await initializeDatabase({
     ...connection,
