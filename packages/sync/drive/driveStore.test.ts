@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { openTestDevice } from "../../../dev/testing/openTestDevice";
 import { buildEightEndGame, buildRecord } from "../testing/buildRecords";
 import { listAllPayloads, listNewestRecords } from "../testing/listAllPayloads";
 import { startTestDrive } from "../testing/startTestDrive";
@@ -45,21 +46,19 @@ test("a first sync of 500 games takes 16 requests, plus one per large payload", 
     for (const record of buildEightEndGame({ notes })) createRecordFile(server, record);
   }
 
-  const { payloads } = await listAllPayloads(createStore());
+  const phone = await openTestDevice(createStore());
 
-  expect(payloads).toHaveLength(13_500);
+  expect(await phone.listRecords()).toHaveLength(13_500);
   expect(server.takeRequests()).toHaveLength(16 + 20);
 });
 
 test("an idle poll takes one request", async () => {
   const { server, createStore } = await startTestDrive();
-  const store = createStore();
-  await store.putRecord(buildRecord());
-  const { cursor } = await listAllPayloads(store);
+  createRecordFile(server, buildRecord());
+  const phone = await openTestDevice(createStore());
   server.takeRequests();
 
-  await store.getStatus();
-  await store.listRecords(cursor);
+  await phone.service.pullChanges();
 
   expect(server.takeRequests().map(({ url }) => url.pathname)).toEqual(["/drive/v3/changes"]);
 });

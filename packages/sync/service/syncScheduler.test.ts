@@ -43,6 +43,19 @@ test("notifications during a slow pull cause one more pull", async () => {
   expect(listRecords).toHaveBeenCalledTimes(2);
 });
 
+test("a pull requested while the consent prompt is open completes", async () => {
+  const { phone } = await setUpPhone();
+  const onPullCompleted = vi.fn();
+  vi.spyOn(phone.cloudStore, "requestAuthorization").mockImplementation(async () => {
+    void phone.service.pullChanges().then(onPullCompleted);
+  });
+  phone.service.disable();
+
+  await phone.service.enable();
+
+  expect(onPullCompleted).toHaveBeenCalled();
+});
+
 test("polling lists once per interval", async () => {
   const { phone, listRecords } = await setUpPhone();
 

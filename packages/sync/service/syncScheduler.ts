@@ -53,13 +53,15 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
     }
   }
 
-  function hasRunnableTasks(): boolean {
-    return pendingTasks.size > 0 && retryTimer === undefined && options.canRun();
+  function shouldRunRound(): boolean {
+    // A callback can outlive its task, if a round that was already running took the task.
+    const hasRequest = pendingTasks.size > 0 || nextRoundCallbacks.length > 0;
+    return hasRequest && retryTimer === undefined && options.canRun();
   }
 
   async function runUntilIdle(): Promise<void> {
     options.onRunningChange(true);
-    while (hasRunnableTasks()) {
+    while (shouldRunRound()) {
       const callbacks = nextRoundCallbacks.splice(0);
       await runRound();
       for (const callback of callbacks) callback();
@@ -72,7 +74,7 @@ export function createSyncScheduler(options: SyncSchedulerOptions): SyncSchedule
     if (!options.canRun()) return;
     for (const task of tasks) pendingTasks.add(task);
     // Starting in a microtask assigns `activeRun` before any listener can request another run.
-    if (hasRunnableTasks()) activeRun ??= Promise.resolve().then(runUntilIdle);
+    if (shouldRunRound()) activeRun ??= Promise.resolve().then(runUntilIdle);
   }
 
   return {
