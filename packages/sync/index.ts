@@ -7,5 +7,5 @@ export { createSyncService } from "./service/createSyncService";
 export { parsePayloads } from "./service/parsePayloads";
 export type { PulledPage, QueueEntry, SyncCounts, SyncRepository } from "./service/syncRepository";
 export type { SyncService } from "./service/syncService";
-export type { SavedSyncState, SyncCause, SyncState, SyncStatus } from "./state/syncState";
+export type { SavedSyncState, SyncCause, SyncState } from "./state/syncState";
 export { createSyncStateStorage, type SyncStateStorage } from "./state/syncStateStorage";

@@ -29,7 +29,7 @@ export type SavedSyncState = z.infer<typeof savedSyncStateSchema>;
 
 export type SyncCause = NonNullable<SavedSyncState["cause"]>;
 
-export type SyncStatus = "ok" | "offline" | "noAccount" | "error";
+type SyncStatus = "ok" | "offline" | "noAccount" | "error";
 
 export interface SyncState extends SavedSyncState, SyncCounts {
   status: SyncStatus;
