@@ -8,17 +8,18 @@ export type BackupErrorCode =
   | "truncated"
   | "malformed"
   | "newerFormat"
+  | "invalidHeader"
   | "invalidRecord";
 
-/** Locates an invalid record. `recordNumber` starts at 1. */
-type RecordLocation = { recordNumber: number; fieldName: string };
+/** Locates an invalid field. `recordNumber` starts at 1, and is absent for a header field. */
+type FieldLocation = { recordNumber?: number; fieldName: string };
 
 /** The reason why a file cannot be restored. The UI translates `code`. */
 export class BackupError extends Error {
   readonly code: BackupErrorCode;
-  readonly location: RecordLocation | null;
+  readonly location: FieldLocation | null;
 
-  constructor(code: BackupErrorCode, message: string, location: RecordLocation | null = null) {
+  constructor(code: BackupErrorCode, message: string, location: FieldLocation | null = null) {
     super(message);
     this.name = "BackupError";
     this.code = code;

@@ -3,7 +3,7 @@ import { BACKUP_FORMAT_NAME, BACKUP_PREFIX } from "./backupFormat";
 
 /** The number of characters examined at each end of the text. */
 const SAMPLE_LENGTH = 1000;
-const BACKUP_END_PATTERN = /]\s*}/;
+const BACKUP_END_PATTERN = /][\s,]*}/;
 /** At least three column names, separated by commas, semicolons or tabs. */
 const CSV_HEADER_PATTERN = /^("?[\wÀ-ÿ ]{1,30}"?[,;\t](?! )){2}/;
 

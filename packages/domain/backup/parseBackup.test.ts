@@ -65,7 +65,8 @@ describe("an invalid file", () => {
     ["a backup in UTF-16", "utf16", saveInEncoding(`\uFEFF${TEXT}`, "utf16le")],
     ["a backup in Latin-1", "notUtf8", saveInEncoding(TEXT, "latin1")],
     ["a missing comma", "malformed", TEXT.replace("},\n", "}\n")],
-    ["a missing records field", "malformed", TEXT.replace('"records"', '"rows"')],
+    ["a trailing comma", "malformed", TEXT.replace("]}", "],}")],
+    ["a missing records field", "invalidHeader", TEXT.replace('"records"', '"rows"')],
     ["a newer envelope", "newerFormat", '{"format":"shotstone-backup","formatVersion":2}'],
     ["a newer record", "newerFormat", TEXT.replace('\n{"formatVersion":1', '\n{"formatVersion":2')],
     ["a record that is no object", "invalidRecord", TEXT.replace("[\n", "[\nnull,")],
@@ -81,6 +82,12 @@ describe("an invalid file", () => {
     const codes = new Set(prefixes.map((prefix) => getParseError(prefix).code));
 
     expect([...codes]).toEqual(["truncated"]);
+  });
+
+  test("is reported with the field of its invalid header", () => {
+    const error = getParseError(TEXT.replace(".000Z", "+00:00"));
+
+    expect(error.location).toEqual({ fieldName: "createdAt" });
   });
 
   test("is reported with the number and field of its invalid record", () => {

@@ -35,6 +35,11 @@ function assertNotNewerVersion(value: unknown): void {
   }
 }
 
+/** A record that is not an object has no field to name, so it is said to lack `recordType`. */
+function getInvalidFieldName(error: z.ZodError): string {
+  return String(error.issues[0]?.path[0] ?? "recordType");
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -56,8 +61,10 @@ export function parseBackupEnvelope(text: string): BackupEnvelope {
   }
 
   const result = envelopeSchema.safeParse(json);
-  if (!result.success) throw new BackupError("malformed", z.prettifyError(result.error));
-  return result.data;
+  if (result.success) return result.data;
+  throw new BackupError("invalidHeader", z.prettifyError(result.error), {
+    fieldName: getInvalidFieldName(result.error),
+  });
 }
 
 /** Validates the element at `index` of the envelope's `records`, or throws a `BackupError`. */
@@ -68,6 +75,6 @@ export function parseBackupRecord(value: unknown, index: number): SyncRecord {
   assertNotNewerVersion(value);
   throw new BackupError("invalidRecord", `records[${index}]: ${z.prettifyError(result.error)}`, {
     recordNumber: index + 1,
-    fieldName: String(result.error.issues[0]?.path[0] ?? "recordType"),
+    fieldName: getInvalidFieldName(result.error),
   });
 }

@@ -41,3 +41,14 @@ test("saving the team keeps a name that the watch changed meanwhile", async () =
 
   expect(await screen.findByRole("button", { name: /Northern Four/ })).toHaveTextContent(/Robin/);
 });
+
+test("emptying a field removes its value", async () => {
+  await fillProfile({ Name: "Robin" });
+  await pressButton("Save");
+  await pressButton(/Robin/);
+
+  fireEvent.changeText(await screen.findByLabelText("Name"), "");
+  await pressButton("Save");
+
+  expect(await screen.findByRole("button", { name: /Profile/ })).toBeOnTheScreen();
+});

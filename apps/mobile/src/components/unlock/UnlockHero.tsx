@@ -8,7 +8,7 @@ import { Text } from "../common";
 import { HouseIllustration } from "../game";
 import { BrandPanel } from "../welcome/BrandPanel";
 
-const HOUSE_WIDTH_FRACTION = 0.27;
+const HOUSE_WIDTH_FRACTION = 0.28;
 
 function WaitingGames() {
   const { t } = useTranslation("unlock");
@@ -40,12 +40,7 @@ export function UnlockHero() {
   return (
     <BrandPanel caption={t("noSubscription")}>
       <View className={`items-center ${isTablet ? "flex-col-reverse gap-4 py-4" : "flex-row"}`}>
-        <Text
-          role="heading"
-          variant="title"
-          size={28}
-          className={isTablet ? "text-center" : "flex-1"}
-        >
+        <Text role="heading" variant="title" className={isTablet ? "text-center" : "flex-1"}>
           {t("title")}
         </Text>
         <HouseIllustration size={houseSize} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useFontScale, useIsTablet } from "../../theme";
 import { Screen } from "../common";
@@ -11,15 +11,16 @@ type IntroLayoutProps = { hero: ReactNode; actions: ReactNode; children: ReactNo
 
 /** The layout of the screens that come before the tabs. */
 export function IntroLayout({ hero, actions, children }: IntroLayoutProps) {
-  const isTablet = useIsTablet();
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsTablet() && width > height;
   const areActionsPinned = useFontScale() <= MAX_PINNED_FONT_SCALE;
 
-  if (isTablet) {
+  if (isSideBySide) {
     return (
       <Screen hasTopInset width="wide">
         <View className="w-full max-w-5xl grow flex-row items-center gap-10 self-center p-4">
           <View className="flex-1">{hero}</View>
-          <View className="max-w-md flex-1 gap-5">
+          <View className="max-w-md flex-1 gap-7">
             {children}
             <View className="gap-2">{actions}</View>
           </View>

@@ -1,24 +1,22 @@
 import { useTranslation } from "@shotstone/i18n";
-import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 
 import { useIsTablet, useThemeColors } from "../../theme";
 import { PhoneDrawing } from "./PhoneDrawing";
 import { WatchDrawing } from "./WatchDrawing";
 
-const MIN_HEIGHT = 120;
-const MAX_HEIGHT = 250;
-const TABLET_HEIGHT = 400;
+const MIN_HEIGHT = 124;
+const MAX_HEIGHT = 380;
 /** What the welcome screen's text and buttons need on a phone. */
-const RESERVED_HEIGHT = 590;
+const RESERVED_HEIGHT = 600;
 
 export function WelcomeIllustration() {
   const { t } = useTranslation("welcome");
   const colors = useThemeColors();
-  const availableHeight = useSafeAreaFrame().height - RESERVED_HEIGHT;
+  const availableHeight = useWindowDimensions().height - RESERVED_HEIGHT;
   const phoneHeight = Math.min(Math.max(availableHeight, MIN_HEIGHT), MAX_HEIGHT);
-  const height = useIsTablet() ? TABLET_HEIGHT : phoneHeight;
+  const height = useIsTablet() ? MAX_HEIGHT : phoneHeight;
 
   return (
     <View accessible role="img" aria-label={t("illustration")}>

@@ -8,7 +8,10 @@ import { renderApp } from "../../testing/renderApp";
 test("the question names the platform's cloud", async () => {
   await renderApp("firstLaunch");
 
-  const expectedText = Platform.select({ ios: /your own iCloud/, android: /your own Google Drive/ });
+  const expectedText = Platform.select({
+    ios: /your own iCloud/,
+    android: /your own Google Drive/,
+  });
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
