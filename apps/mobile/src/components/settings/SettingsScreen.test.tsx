@@ -72,5 +72,7 @@ test("an unreadable cloud record is counted", async () => {
   const { cloud } = await renderSettings("noGames");
   cloud.addRawPayload('{"formatVersion":2}');
 
+  await pressButton("Sync now");
+
   expect(await screen.findByText("1 item couldn’t be read")).toBeOnTheScreen();
 });
