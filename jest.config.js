@@ -36,7 +36,12 @@ function createProject(platform) {
     resolver: "react-native-worklets/jest/resolver.js",
     transform: { "\\.[jt]sx?$": babelTransform, "\\.mjs$": babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES.join("|")})`],
-    moduleNameMapper: { "\\.css$": "<rootDir>/apps/mobile/src/testing/emptyStylesheet.ts" },
+    moduleNameMapper: {
+      "\\.css$": "<rootDir>/apps/mobile/src/testing/emptyStylesheet.ts",
+      // Metro follows this entry's "react-native" field. Its "main" build loses the gesture worklets.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/apps/mobile/src/testing/setUpJest.ts"],
   };

@@ -1,4 +1,5 @@
-import { clickButton, getGameRows, openGameDetails } from "./support/games";
+import { getGameRows, openGameDetails } from "./support/games";
+import { pressButton } from "./support/scoring";
 import { expect, test } from "./support/test";
 
 test("a saved opponent appears in the Games list", async ({ page, openScenario }) => {
@@ -15,11 +16,11 @@ test("a saved opponent appears in the Games list", async ({ page, openScenario }
 test("a double tap on Create league creates one league", async ({ page, openScenario }) => {
   await openScenario("singleGame");
   await openGameDetails(page);
-  await clickButton(page, "New league");
+  await pressButton(page, "New league");
   await page.getByRole("textbox", { name: "Name" }).fill("Tuesday Mixed");
 
   await page.getByRole("button", { name: "Create league" }).dblclick();
 
-  await clickButton(page, "League: Tuesday Mixed");
+  await pressButton(page, "League: Tuesday Mixed");
   await expect(page.getByRole("radio")).toHaveText(["No league", "Tuesday Mixed"]);
 });

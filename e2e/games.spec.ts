@@ -1,4 +1,5 @@
-import { clickButton, getGameRows, searchGames, selectOption, swipeRowLeft } from "./support/games";
+import { getGameRows, searchGames, selectOption, swipeRowLeft } from "./support/games";
+import { pressButton } from "./support/scoring";
 import { expect, openTab, test } from "./support/test";
 
 test("a swipe deletes a game after a confirmation", async ({ page, openScenario }) => {
@@ -6,7 +7,7 @@ test("a swipe deletes a game after a confirmation", async ({ page, openScenario 
   await openTab(page, "Games");
 
   await swipeRowLeft(getGameRows(page).filter({ hasText: "Granite Girls" }));
-  await clickButton(page, "Delete");
+  await pressButton(page, "Delete");
 
   await expect(getGameRows(page)).toHaveText([/Team Okafor/]);
 });
@@ -16,7 +17,7 @@ test("a row opens its recap after a cancelled delete", async ({ page, openScenar
   await openTab(page, "Games");
   const row = getGameRows(page).filter({ hasText: "Granite Girls" });
   await swipeRowLeft(row);
-  await clickButton(page, "Cancel");
+  await pressButton(page, "Cancel");
 
   await row.click();
 
@@ -30,7 +31,7 @@ test("one tap clears the search and every filter", async ({ page, openScenario }
   await selectOption(page, "Result", "Losses");
   await page.getByText("No games match").waitFor();
 
-  await clickButton(page, "Clear filters");
+  await pressButton(page, "Clear filters");
 
   await expect(getGameRows(page)).toHaveCount(2);
 });
@@ -52,8 +53,8 @@ test.describe("on a tablet", () => {
   test("deleting the shown game shows the newest one", async ({ page }) => {
     await page.getByText("cold ice").waitFor();
 
-    await clickButton(page, "Delete game");
-    await clickButton(page, "Delete");
+    await pressButton(page, "Delete game");
+    await pressButton(page, "Delete");
 
     await expect(page.getByText("spiel final")).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getGameRows, setMidSeasonTime } from "./support/games";
+import { getGameRows } from "./support/games";
 import { expect, openTab, test } from "./support/test";
 import { waitForStableDom } from "./support/waitForStableDom";
 
@@ -30,7 +30,6 @@ test("no game is skipped in either direction of a list longer than its page limi
   openScenario,
 }) => {
   test.slow();
-  await setMidSeasonTime(page);
   await openScenario("eightSeasons");
   await openTab(page, "Games");
   await getGameRows(page).first().waitFor();

@@ -2,7 +2,8 @@ import type { Page } from "@playwright/test";
 
 import { openCard } from "../support/card";
 import { defineScreenStates } from "../support/defineScreenStates";
-import { clickButton, openSeasons, selectOption } from "../support/games";
+import { openSeasons, selectOption } from "../support/games";
+import { pressButton } from "../support/scoring";
 import { openTab } from "../support/test";
 
 function openFilteredCard(filterName: string, optionName: string) {
@@ -15,12 +16,12 @@ function openFilteredCard(filterName: string, optionName: string) {
 
 async function openNewLeagueCard(page: Page) {
   await openSeasons(page);
-  await clickButton(page, "New league");
+  await pressButton(page, "New league");
   await page
     .getByRole("textbox", { name: "Name" })
     .fill("Friday Night Social and Recreational Mixed League");
-  await clickButton(page, "Save");
-  await clickButton(page, /^Friday Night/);
+  await pressButton(page, "Save");
+  await pressButton(page, /^Friday Night/);
   await page.getByText("No games here yet").waitFor();
 }
 

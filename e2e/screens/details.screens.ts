@@ -1,5 +1,6 @@
 import { defineScreenStates } from "../support/defineScreenStates";
-import { clickButton, openGameDetails } from "../support/games";
+import { openGameDetails } from "../support/games";
+import { pressButton } from "../support/scoring";
 
 defineScreenStates("details", [
   { name: "empty", scenario: "singleGame", navigate: openGameDetails },
@@ -27,7 +28,7 @@ defineScreenStates("details", [
     scenario: "singleGame",
     async navigate(page) {
       await openGameDetails(page);
-      await clickButton(page, "New season");
+      await pressButton(page, "New season");
       await page.getByRole("button", { name: "Create season" }).waitFor();
     },
   },
@@ -36,7 +37,7 @@ defineScreenStates("details", [
     scenario: "threeGames",
     async navigate(page) {
       await openGameDetails(page);
-      await clickButton(page, "New league");
+      await pressButton(page, "New league");
       await page.getByRole("button", { name: "Create league" }).waitFor();
     },
   },

@@ -1,13 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { defineScreenStates } from "../support/defineScreenStates";
-import {
-  clickButton,
-  getGameRows,
-  searchGames,
-  selectOption,
-  swipeRowLeft,
-} from "../support/games";
+import { getGameRows, searchGames, selectOption, swipeRowLeft } from "../support/games";
+import { pressButton } from "../support/scoring";
 import { openTab } from "../support/test";
 
 async function openGames(page: Page): Promise<void> {
@@ -58,7 +53,7 @@ defineScreenStates("games", [
     scenario: "longText",
     async navigate(page) {
       await openGames(page);
-      await clickButton(page, "Team: All teams");
+      await pressButton(page, "Team: All teams");
       await page.getByRole("radio", { name: "Northern Four" }).waitFor();
     },
   },

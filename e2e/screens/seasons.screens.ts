@@ -1,5 +1,6 @@
 import { defineScreenStates } from "../support/defineScreenStates";
-import { clickButton, openSeasons } from "../support/games";
+import { openSeasons } from "../support/games";
+import { pressButton } from "../support/scoring";
 
 const LONG_NAME = "The Wednesday Afternoon Retired Schoolteachers’ and Friends’ Open Stick League";
 
@@ -11,9 +12,9 @@ defineScreenStates("seasons", [
     scenario: "noGames",
     async navigate(page) {
       await openSeasons(page);
-      await clickButton(page, "New league");
+      await pressButton(page, "New league");
       await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
-      await clickButton(page, "Save");
+      await pressButton(page, "Save");
       await page.getByRole("button", { name: `Edit ${LONG_NAME}` }).waitFor();
     },
   },
@@ -22,7 +23,7 @@ defineScreenStates("seasons", [
     scenario: "noGames",
     async navigate(page) {
       await openSeasons(page);
-      await clickButton(page, "New season");
+      await pressButton(page, "New season");
       await page.getByRole("textbox", { name: "Name" }).waitFor();
     },
   },
@@ -31,9 +32,9 @@ defineScreenStates("seasons", [
     scenario: "noGames",
     async navigate(page) {
       await openSeasons(page);
-      await clickButton(page, "New season");
+      await pressButton(page, "New season");
       await page.getByRole("textbox", { name: "Name" }).clear();
-      await clickButton(page, /^End date: /);
+      await pressButton(page, /^End date: /);
       await page.getByLabel("End date", { exact: true }).fill("2020-03-31");
       await page.getByText("The end can’t be before the start.").waitFor();
     },
@@ -43,7 +44,7 @@ defineScreenStates("seasons", [
     scenario: "finishedGame",
     async navigate(page) {
       await openSeasons(page);
-      await clickButton(page, "Edit Thursday Open");
+      await pressButton(page, "Edit Thursday Open");
       await page.getByRole("button", { name: "Delete league" }).waitFor();
     },
   },
@@ -56,7 +57,7 @@ defineScreenStates("seasons", [
         .getByRole("button", { name: /^Edit \d{4}/ })
         .first()
         .click();
-      await clickButton(page, "Delete season");
+      await pressButton(page, "Delete season");
       await page.getByText(/kept/).waitFor();
     },
   },

@@ -1,11 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 
+import { pressButton } from "./scoring";
 import { openTab } from "./test";
-
-/** Scenarios are dated from the clock. Call this before opening one, to expect literal dates. */
-export function setMidSeasonTime(page: Page): Promise<void> {
-  return page.clock.setSystemTime("2027-01-07T20:00:00-05:00");
-}
 
 export function getGameRows(page: Page): Locator {
   return page.getByTestId("game-list").getByRole("button", { name: /, (Win|Loss|Tie) \d+–\d+/ });
@@ -15,13 +11,9 @@ export function searchGames(page: Page, text: string): Promise<void> {
   return page.getByRole("searchbox", { name: "Search games" }).fill(text);
 }
 
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
-
 /** Opens the chip or field labelled `label` and chooses `optionName` in its sheet. */
 export async function selectOption(page: Page, label: string, optionName: string): Promise<void> {
-  await clickButton(page, new RegExp(`^${label}: `));
+  await pressButton(page, new RegExp(`^${label}: `));
   await page.getByRole("radio", { name: optionName }).click();
 }
 
@@ -45,6 +37,6 @@ export async function openGameDetails(page: Page): Promise<void> {
 
 export async function openSeasons(page: Page): Promise<void> {
   await openTab(page, "Settings");
-  await clickButton(page, /^Seasons & leagues/);
+  await pressButton(page, /^Seasons & leagues/);
   await page.getByRole("button", { name: "New season" }).waitFor();
 }

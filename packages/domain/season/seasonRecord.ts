@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { dateSchema, makeOptional, recordHeaderSchema, textSchema } from "../record/fieldSchemas";
+import { areDatesInOrder } from "./seasonInputSchema";
 
 export const seasonRecordSchema = recordHeaderSchema
   .extend({
@@ -13,7 +14,7 @@ export const seasonRecordSchema = recordHeaderSchema
     path: ["name"],
     message: "name must not be empty unless deleted is true",
   })
-  .refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
+  .refine(areDatesInOrder, {
     path: ["endDate"],
     message: "endDate must not be before startDate",
   });

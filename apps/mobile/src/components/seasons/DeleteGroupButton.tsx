@@ -3,6 +3,7 @@ import { countGames } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import Trash from "lucide-react-native/icons/trash-2";
 import { useEffect, useState } from "react";
+import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
 
 import {
   type GameGroupType,
@@ -11,30 +12,35 @@ import {
 } from "../../queries/gameGroupQueries";
 import { Button, ConfirmDialog, useShowToast } from "../common";
 
-type DeleteGroupButtonProps = {
+type DeleteGroupButtonProps<Input extends FieldValues> = {
   type: GameGroupType;
   groupId: string;
   name: string;
-  /** Must reset the form, so that leaving does not ask about its unsaved edits. */
-  onDeleted: () => void;
+  form: UseFormReturn<Input>;
 };
 
 /** Deletes a season or a league after a confirmation, and then leaves its form. */
-export function DeleteGroupButton({ type, groupId, name, onDeleted }: DeleteGroupButtonProps) {
+export function DeleteGroupButton<Input extends FieldValues>({
+  type,
+  groupId,
+  name,
+  form,
+}: DeleteGroupButtonProps<Input>) {
   const { t } = useTranslation(["seasons", "common"]);
   const navigation = useNavigation();
   const showToast = useShowToast();
   const deleteGroup = useDeleteGroup(type);
   const results = useGroupResults().data?.[groupId];
   const [step, setStep] = useState<"idle" | "confirming" | "deleted">("idle");
+  const { isDirty } = useFormState({ control: form.control });
 
-  // Leaving from an effect lets the dialog close and the form release the screen first.
+  // Until its reset has rendered, the form would ask about discarding its edits.
   useEffect(() => {
-    if (step === "deleted") navigation.goBack();
-  }, [step, navigation]);
+    if (step === "deleted" && !isDirty) navigation.goBack();
+  }, [step, isDirty, navigation]);
 
   function handleDeleted(): void {
-    onDeleted();
+    form.reset();
     showToast(t(`${type}.deleted`));
     setStep("deleted");
   }

@@ -21,12 +21,7 @@ export function LeagueFormScreen({ route }: StackScreenProps<"LeagueForm">) {
     >
       <LeagueFields form={form} />
       {id !== null && (
-        <DeleteGroupButton
-          type="league"
-          groupId={id}
-          name={initialValues.name}
-          onDeleted={() => form.reset()}
-        />
+        <DeleteGroupButton type="league" groupId={id} name={initialValues.name} form={form} />
       )}
     </FormScreen>
   );

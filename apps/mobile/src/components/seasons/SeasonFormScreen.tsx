@@ -21,12 +21,7 @@ export function SeasonFormScreen({ route }: StackScreenProps<"SeasonForm">) {
     >
       <SeasonFields form={form} />
       {id !== null && (
-        <DeleteGroupButton
-          type="season"
-          groupId={id}
-          name={initialValues.name}
-          onDeleted={() => form.reset()}
-        />
+        <DeleteGroupButton type="season" groupId={id} name={initialValues.name} form={form} />
       )}
     </FormScreen>
   );
