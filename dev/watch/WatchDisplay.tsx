@@ -14,7 +14,7 @@ import { useSyncQuestion } from "./watchQueries";
 /** Reads the game through `useGame`, the query that the scoring hooks wait for after a write. */
 function LiveGame({ gameId, settings }: { gameId: string; settings: WatchSettings }) {
   const { data: game } = useGame(gameId);
-  return game ? <LiveGamePages game={game} settings={settings} /> : null;
+  return game?.status === "live" ? <LiveGamePages game={game} settings={settings} /> : null;
 }
 
 type WatchDisplayProps = {

@@ -42,7 +42,7 @@ const NAVIGATIONS: Record<string, (page: Page) => Promise<void>> = {
   },
   async idle(page) {
     await playAndPress(page);
-    await page.clock.setFixedTime(Date.now() + IDLE_DURATION_MS);
+    await page.clock.fastForward(IDLE_DURATION_MS);
     await page.reload();
     await pressButton(page, "Continue scoring");
   },

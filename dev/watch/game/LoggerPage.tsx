@@ -16,7 +16,11 @@ export function LoggerPage({ game, scoring, onOpenMenu }: LoggerPageProps) {
   const { scale } = useButtonScale();
 
   return (
-    <DoubleTapGuard contentKey={scoring.controlsKey} className="flex-1 gap-[5px]">
+    <DoubleTapGuard
+      contentKey={scoring.controlsKey}
+      isBusy={scoring.isSaving}
+      className="flex-1 gap-[5px]"
+    >
       <LoggerHeader
         game={game}
         stoneWarning={scoring.stoneWarning}

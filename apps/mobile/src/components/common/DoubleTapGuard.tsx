@@ -6,6 +6,8 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 type DoubleTapGuardProps = {
   /** Identifies the current controls. A new value restarts the timeout. */
   contentKey?: string;
+  /** Ignores touches for as long as it is true. */
+  isBusy?: boolean;
   className?: string;
   children: ReactNode;
 };
@@ -14,9 +16,14 @@ type DoubleTapGuardProps = {
  * Ignores touches briefly after it mounts and after `contentKey` changes, so that the second tap
  * of a double tap cannot press a control that has just appeared under the finger.
  */
-export function DoubleTapGuard({ contentKey = "", className = "", children }: DoubleTapGuardProps) {
+export function DoubleTapGuard({
+  contentKey = "",
+  isBusy = false,
+  className = "",
+  children,
+}: DoubleTapGuardProps) {
   const [enabledKey, setEnabledKey] = useState<string | null>(null);
-  const touchClassName = enabledKey === contentKey ? "" : "pointer-events-none";
+  const touchClassName = enabledKey === contentKey && !isBusy ? "" : "pointer-events-none";
 
   useEffect(() => {
     const timeout = setTimeout(() => setEnabledKey(contentKey), DOUBLE_TAP_TIMEOUT_MS);

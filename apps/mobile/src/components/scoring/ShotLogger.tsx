@@ -37,6 +37,7 @@ export function ShotLogger({ game }: { game: Game }) {
       </View>
       <DoubleTapGuard
         contentKey={scoring.controlsKey}
+        isBusy={scoring.isSaving}
         className={isTablet ? "max-h-[640px] flex-1 gap-2.5" : "grow gap-2.5"}
       >
         <View className="-mb-1 min-h-11 justify-center">

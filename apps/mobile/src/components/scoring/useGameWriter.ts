@@ -5,6 +5,7 @@ import {
   NotificationFeedbackType,
   notificationAsync,
 } from "expo-haptics";
+import { useState } from "react";
 
 import { useDevice } from "../../device/DeviceProvider";
 import { useGameCommand } from "../../queries/gameQueries";
@@ -18,8 +19,7 @@ const HAPTIC_CALLBACKS = {
 export type GameWriter = {
   /** Calls `onSaved` once the change is committed and loaded. Ignored during another write. */
   saveCommand(command: GameCommand, onSaved?: () => void): void;
-  /** When the latest write was submitted, or 0 before the first. */
-  submittedAt: number;
+  isSaving: boolean;
 };
 
 type Write = { command: GameCommand; onSaved?: () => void };
@@ -27,14 +27,20 @@ type Write = { command: GameCommand; onSaved?: () => void };
 /** Writes to a game one command at a time, and reports each outcome with a haptic. */
 export function useGameWriter(gameId: string, hasHaptics = true): GameWriter {
   const { queryClient } = useDevice();
-  const { mutateAsync, submittedAt } = useGameCommand(gameId);
+  const { mutateAsync } = useGameCommand(gameId);
+  const [isSaving, setIsSaving] = useState(false);
 
   const runWrite = useExclusiveAction(async ({ command, onSaved }: Write) => {
-    await mutateAsync(command, hasHaptics ? HAPTIC_CALLBACKS : undefined);
-    // Joins the refetch that the commit started, so that the next tap acts on the changed game.
-    await queryClient.refetchQueries({ queryKey: ["game", gameId] }, { cancelRefetch: false });
-    onSaved?.();
+    setIsSaving(true);
+    try {
+      await mutateAsync(command, hasHaptics ? HAPTIC_CALLBACKS : undefined);
+      // Joins the refetch that the commit started, so that the next tap acts on the changed game.
+      await queryClient.refetchQueries({ queryKey: ["game", gameId] }, { cancelRefetch: false });
+      onSaved?.();
+    } finally {
+      setIsSaving(false);
+    }
   });
 
-  return { saveCommand: (command, onSaved) => void runWrite({ command, onSaved }), submittedAt };
+  return { saveCommand: (command, onSaved) => void runWrite({ command, onSaved }), isSaving };
 }

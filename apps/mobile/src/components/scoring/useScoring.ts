@@ -18,6 +18,7 @@ export type Scoring = ScoringPromptState & {
   stoneWarning: string | null;
   /** For `DoubleTapGuard`: changes whenever a repeated tap would write to the game. */
   controlsKey: string;
+  isSaving: boolean;
   canUndo: boolean;
   undoLastAction(): void;
   scoreEnd(score: EndScore): void;
@@ -28,7 +29,7 @@ export type Scoring = ScoringPromptState & {
 export function useScoring(game: Game, hasHaptics = true): Scoring {
   const { t } = useTranslation("scoring");
   const showToast = useShowToast();
-  const { saveCommand, submittedAt } = useGameWriter(game.id, hasHaptics);
+  const { saveCommand, isSaving } = useGameWriter(game.id, hasHaptics);
   const promptState = useScoringPrompt(game);
   const shotEntry = useShotEntry(logShot);
   const undoTarget = getUndoTarget(game);
@@ -64,7 +65,8 @@ export function useScoring(game: Game, hasHaptics = true): Scoring {
     ...promptState,
     shotEntry,
     stoneWarning: stoneCount > STONES_PER_END ? t("stoneCount", { count: stoneCount }) : null,
-    controlsKey: [submittedAt, promptState.prompt, shotEntry.draft.step === "result"].join(),
+    controlsKey: [isSaving, promptState.prompt, shotEntry.draft.step === "result"].join(),
+    isSaving,
     canUndo: undoTarget !== null,
     undoLastAction,
     scoreEnd,
