@@ -13,12 +13,12 @@ export function DevPanelButton({ onPress }: { onPress: () => void }) {
       testID="dev-panel-button"
       hitSlop={14}
       onPress={onPress}
-      className="absolute left-1/2 -ml-8 h-[18px] w-16 flex-row items-center justify-center gap-1 rounded-b-lg bg-border active:opacity-60"
+      className="absolute left-1/2 -ml-10 h-[18px] w-20 flex-row items-center justify-center gap-1 rounded-b-lg bg-border active:opacity-60"
       style={{ top }}
     >
       <Icon icon={Watch} size={11} color="text" />
       <Text variant="caption" size={10} weight="semibold" color="text" allowFontScaling={false}>
-        Watch
+        Dev panel
       </Text>
     </Pressable>
   );

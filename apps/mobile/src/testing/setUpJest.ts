@@ -1,3 +1,4 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
@@ -18,3 +19,11 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // The automatic cleanup awaits before it unmounts, which lets a pending query update outside act.
 afterEach(cleanup);
+
+// The query cache's five-minute garbage collection timers would keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});

@@ -6,7 +6,7 @@ import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { ConfirmDialog } from "./ConfirmDialog";
+import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { HeaderButton } from "./HeaderButton";
 import { StackHeader } from "./StackHeader";
 import { useExclusiveAction } from "./useExclusiveAction";
@@ -85,15 +85,10 @@ export function FormScreen<Input extends FieldValues, Output>({
           {children}
         </View>
       </KeyboardAwareScrollView>
-      <ConfirmDialog
+      <DiscardChangesDialog
         isVisible={blockedAction !== null}
-        isDestructive
-        title={t("form.discardTitle")}
-        message={t("form.discardMessage")}
-        cancelLabel={t("form.keepEditing")}
-        confirmLabel={t("form.discard")}
-        onCancel={() => setBlockedAction(null)}
-        onConfirm={discardChanges}
+        onKeepEditing={() => setBlockedAction(null)}
+        onDiscard={discardChanges}
       />
     </View>
   );

@@ -29,31 +29,39 @@ export function GameRow({ game, leagueName, isSelected = false, ...pressableProp
   const score = `${game.pointsFor}–${game.pointsAgainst}`;
   const { percent } = calculateShooting(game);
   const shooting = percent === null ? null : formatPercent(percent);
+  const spokenParts = [title, `${t(`result.${result}`)} ${score}`, subtitle, shooting];
 
   return (
     <Pressable
       role="button"
-      aria-label={[title, `${t(`result.${result}`)} ${score}`, subtitle, shooting]
-        .filter(Boolean)
-        .join(", ")}
       accessibilityState={{ selected: isSelected }}
       {...pressableProps}
-      className={`min-h-16 flex-row items-center gap-3 px-4 py-2.5 ${isSelected ? "bg-accent-tint active:bg-accent-tint" : "bg-surface active:bg-surface-secondary"}`}
+      className={
+        isSelected
+          ? "bg-accent-tint active:bg-accent-tint"
+          : "bg-surface active:bg-surface-secondary"
+      }
     >
-      <ResultBadge result={result} />
-      <View className="flex-1">
-        <Text weight="semibold" numberOfLines={1}>
-          {title}
-        </Text>
-        <Text variant="secondary" size={13} numberOfLines={1}>
-          {subtitle}
-        </Text>
-      </View>
-      <View className="items-end">
-        <Text size={19} weight="bold">
-          {score}
-        </Text>
-        {shooting !== null && <Text variant="caption">{shooting}</Text>}
+      <View
+        role="img"
+        aria-label={spokenParts.filter(Boolean).join(", ")}
+        className="min-h-16 flex-row items-center gap-3 px-4 py-2.5"
+      >
+        <ResultBadge result={result} />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="secondary" size={13} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        </View>
+        <View className="items-end">
+          <Text size={19} weight="bold">
+            {score}
+          </Text>
+          {shooting !== null && <Text variant="caption">{shooting}</Text>}
+        </View>
       </View>
     </Pressable>
   );

@@ -1,4 +1,4 @@
-import type { HammerFigures, Ratio } from "@shotstone/domain";
+import type { HammerFigures, Ratio, Side } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
 import Info from "lucide-react-native/icons/info";
 import { useState } from "react";
@@ -6,66 +6,61 @@ import { Pressable, View } from "react-native";
 
 import { FadeIn, Icon, Text } from "../common";
 
-type FigureText = { value: string; detail?: string };
+type FigureValueProps = { label: string; side: Side; figure: Ratio | number };
 
-function joinFigureText({ value, detail }: FigureText): string {
-  return detail ? `${value} (${detail})` : value;
-}
+function FigureValue({ label, side, figure }: FigureValueProps) {
+  const { t } = useTranslation("game");
+  const { formatNumber, formatPercent } = useFormatters();
+  const isCount = typeof figure === "number";
+  const value = isCount ? formatNumber(figure) : formatPercent(figure.percent);
+  const ratio = isCount ? null : t("hammer.ratio", { value: figure.count, total: figure.total });
+  const spokenLabel = t("hammer.valueLabel", {
+    figure: label,
+    side: t(`side.${side}`),
+    value: ratio ? `${value} (${ratio})` : value,
+  });
 
-function FigureValue({ value, detail, className }: FigureText & { className: string }) {
   return (
-    <View className={`min-w-14 ${className}`}>
+    <View
+      accessible
+      role="img"
+      aria-label={spokenLabel}
+      className={`min-w-14 justify-center py-1.5 ${side === "us" ? "items-start" : "items-end"}`}
+    >
       <Text variant="heading" weight="bold">
         {value}
       </Text>
-      {detail !== undefined && <Text variant="caption">{detail}</Text>}
+      {ratio !== null && <Text variant="caption">{ratio}</Text>}
     </View>
   );
 }
 
 type HammerRowProps = { name: keyof HammerFigures; us: Ratio | number; them: Ratio | number };
 
-/** One figure for both teams. Pressing it toggles the figure's explanation. */
+/** One figure for both teams. Pressing its name toggles its explanation. */
 export function HammerRow({ name, us, them }: HammerRowProps) {
   const { t } = useTranslation("game");
-  const { formatNumber, formatPercent } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
-
-  function formatFigure(figure: Ratio | number): FigureText {
-    if (typeof figure === "number") return { value: formatNumber(figure) };
-    return {
-      value: formatPercent(figure.percent),
-      detail: t("hammer.ratio", { value: figure.count, total: figure.total }),
-    };
-  }
-
   const label = t(`hammer.figures.${name}`);
-  const usText = formatFigure(us);
-  const themText = formatFigure(them);
 
   return (
     <View className="border-border border-t">
-      <Pressable
-        role="button"
-        aria-label={t("hammer.rowLabel", {
-          figure: label,
-          us: joinFigureText(usText),
-          them: joinFigureText(themText),
-        })}
-        aria-expanded={isExpanded}
-        accessibilityHint={t("hammer.hint")}
-        onPress={() => setIsExpanded(!isExpanded)}
-        className="min-h-[54px] flex-row items-center gap-1 py-1.5 active:opacity-60"
-      >
-        <FigureValue {...usText} className="items-start" />
-        <View className="flex-1 flex-row items-center justify-center gap-1">
+      <View className="min-h-[54px] flex-row gap-1">
+        <FigureValue label={label} side="us" figure={us} />
+        <Pressable
+          role="button"
+          aria-expanded={isExpanded}
+          accessibilityHint={t("hammer.hint")}
+          onPress={() => setIsExpanded(!isExpanded)}
+          className="flex-1 flex-row items-center justify-center gap-1 active:opacity-60"
+        >
           <Text variant="secondary" className="shrink text-center">
             {label}
           </Text>
           <Icon icon={Info} size={13} color={isExpanded ? "accent" : "textMuted"} />
-        </View>
-        <FigureValue {...themText} className="items-end" />
-      </Pressable>
+        </Pressable>
+        <FigureValue label={label} side="them" figure={them} />
+      </View>
       {isExpanded && (
         <FadeIn>
           <View className="mb-3 rounded-tile bg-surface-secondary px-3 py-2.5">
