@@ -1,0 +1,41 @@
+import { createTestEnvironment } from "@shotstone/dev/environment/createTestEnvironment";
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { DeviceProvider } from "../../device/DeviceProvider";
+import { openDevice } from "../../device/openDevice";
+import { RootNavigator } from "../../navigation/RootNavigator";
+import { ServicesContext } from "../../services/ServicesContext";
+import { renderComponent } from "../../testing/renderComponent";
+
+/** Returns a spy on the real sync service's `setPollInterval`. */
+async function renderTonight(scenario) {
+  const { services } = await createTestEnvironment(scenario);
+  const device = await openDevice(services);
+  const setPollInterval = jest.spyOn(device.syncService, "setPollInterval");
+  renderComponent(
+    <ServicesContext value={services}>
+      <DeviceProvider device={device}>
+        <RootNavigator />
+      </DeviceProvider>
+    </ServicesContext>,
+  );
+  await screen.findByText(/End 6 of 8|No game in progress/);
+  return setPollInterval;
+}
+
+test.each([
+  ["liveGame", 5_000],
+  ["noGames", 20_000],
+])("the %s scenario polls every %i ms", async (scenario, expectedIntervalMs) => {
+  const setPollInterval = await renderTonight(scenario);
+
+  expect(setPollInterval).toHaveBeenLastCalledWith(expectedIntervalMs);
+});
+
+test("opening another tab stops the polling", async () => {
+  const setPollInterval = await renderTonight("noGames");
+
+  await userEvent.press(screen.getByRole("tab", { name: "Settings" }));
+
+  expect(setPollInterval).toHaveBeenLastCalledWith(null);
+});
