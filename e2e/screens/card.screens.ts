@@ -46,7 +46,7 @@ defineScreenStates("card", [
     scenario: "noGames",
     async navigate(page) {
       await openTab(page, "Card");
-      await page.getByText("Your card starts with your first game.").waitFor();
+      await page.getByText("Your card starts here.").waitFor();
     },
   },
 ]);

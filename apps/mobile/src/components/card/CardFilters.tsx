@@ -34,7 +34,6 @@ export function CardFilters({ card, onChange }: CardFiltersProps) {
       {leagueOptions.length > 0 && (
         <PickerChip
           label={t("filters.league")}
-          placeholder={t("filters.leaguePlaceholder")}
           options={[{ value: null, label: t("filters.allLeagues") }, ...leagueOptions]}
           value={filter.leagueId}
           onChange={(leagueId) => onChange({ ...filter, leagueId })}

@@ -5,7 +5,7 @@ import {
   SHOT_CALLS,
   type ShotCall,
 } from "@shotstone/domain";
-import { useFormatters, useTranslation } from "@shotstone/i18n";
+import { useTranslation } from "@shotstone/i18n";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -13,6 +13,7 @@ import { Text } from "../common";
 import { formatRecord } from "../game";
 import { describeRecord } from "./describeRecord";
 import { ShotMarkerIcon } from "./ShotMarker";
+import { useShootingText } from "./useShootingText";
 
 type FigureProps = {
   value: string;
@@ -25,9 +26,7 @@ type FigureProps = {
 function Figure({ value, label, detail, marker, accessibilityLabel }: FigureProps) {
   return (
     <View accessible role="img" aria-label={accessibilityLabel} className="grow items-center">
-      <Text variant="figure" size={24}>
-        {value}
-      </Text>
+      <Text variant="figure">{value}</Text>
       <View className="flex-row items-center gap-1">
         {marker}
         <Text variant="secondary" color="text">
@@ -43,8 +42,7 @@ function CallFigure({ counts, call }: { counts: GameCounts; call: ShotCall }) {
   const { t } = useTranslation("game");
   const shooting = calculateShooting(counts, call);
   const split = t(`shooting.split.${call}`);
-  const percent = useFormatters().formatPercent(shooting.percent);
-  const shots = t("shotCount", { count: shooting.shotCount });
+  const { percent, shots, accessibilityLabel } = useShootingText(split, shooting);
 
   return (
     <Figure
@@ -52,7 +50,7 @@ function CallFigure({ counts, call }: { counts: GameCounts; call: ShotCall }) {
       label={split}
       detail={shots}
       marker={<ShotMarkerIcon call={call} size={11} />}
-      accessibilityLabel={t("shooting.splitLabel", { split, percent, shots })}
+      accessibilityLabel={accessibilityLabel}
     />
   );
 }
@@ -62,7 +60,7 @@ export function PlayerFigures({ counts }: { counts: GameCounts }) {
   const hasShots = calculateShooting(counts).shotCount > 0;
 
   return (
-    <View className="flex-row flex-wrap gap-2 border-white/10 border-t pt-3">
+    <View className="flex-row flex-wrap gap-x-2 gap-y-3 border-white/10 border-t pt-3">
       {hasShots && SHOT_CALLS.map((call) => <CallFigure key={call} counts={counts} call={call} />)}
       <Figure
         value={formatRecord(counts)}

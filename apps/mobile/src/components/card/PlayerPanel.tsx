@@ -1,5 +1,5 @@
 import { calculateShooting } from "@shotstone/domain";
-import { useFormatters, useTranslation } from "@shotstone/i18n";
+import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import type { PlayerCard } from "../../repositories/cardRepository";
@@ -10,12 +10,12 @@ import { joinLabels } from "./joinLabels";
 import { PlayerFigures } from "./PlayerFigures";
 import { SeasonChangeLabel } from "./SeasonChangeLabel";
 import { ShotHouse } from "./ShotHouse";
+import { useShootingText } from "./useShootingText";
 
 function PlayerHeader({ card: { profile, counts, seasonChange } }: { card: PlayerCard }) {
-  const { t } = useTranslation(["card", "game"]);
+  const { t } = useTranslation("card");
   const shooting = calculateShooting(counts);
-  const percent = useFormatters().formatPercent(shooting.percent);
-  const shots = t("game:shotCount", { count: shooting.shotCount });
+  const { percent, shots, accessibilityLabel } = useShootingText(t("shooting"), shooting);
   const affiliation = joinLabels([profile.team, profile.club]);
 
   return (
@@ -32,12 +32,7 @@ function PlayerHeader({ card: { profile, counts, seasonChange } }: { card: Playe
       </View>
       {shooting.shotCount > 0 && (
         <View className="max-w-[45%] items-end">
-          <View
-            accessible
-            role="img"
-            aria-label={t("game:shooting.splitLabel", { split: t("shooting"), percent, shots })}
-            className="items-end"
-          >
+          <View accessible role="img" aria-label={accessibilityLabel} className="items-end">
             <Text variant="title" color="us">
               {percent}
             </Text>

@@ -1,23 +1,23 @@
 import { calculateShooting, type GameSplit, type Position } from "@shotstone/domain";
-import { useFormatters, useTranslation } from "@shotstone/i18n";
+import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { Card, Text } from "../common";
 import { formatRecord } from "../game";
 import { describeRecord } from "./describeRecord";
+import { useShootingText } from "./useShootingText";
 
 function PositionRow({ value: position, counts }: GameSplit<Position>) {
   const { t } = useTranslation(["card", "game"]);
   const shooting = calculateShooting(counts);
   const name = t(`game:position.${position}`);
-  const percent = useFormatters().formatPercent(shooting.percent);
-  const shots = t("game:shotCount", { count: shooting.shotCount });
+  const { percent, shots, accessibilityLabel } = useShootingText(t("shooting"), shooting);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={`${describeRecord(t, name, counts)}. ${percent}, ${shots}`}
+      aria-label={`${describeRecord(t, name, counts)}. ${accessibilityLabel}`}
       className="flex-row items-center gap-3 border-border border-t py-2.5"
     >
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
