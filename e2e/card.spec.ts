@@ -1,6 +1,6 @@
-import { clickButton } from "./support/.ts";
 import { openCard } from "./support/card";
 import { openSeasons, selectOption } from "./support/games";
+import { pressButton } from "./support/scoring";
 import { expect, test } from "./support/test";
 
 test("choosing a league changes the record", async ({ page, openScenario }) => {
@@ -20,7 +20,7 @@ test("a league's row replaces the card's earlier season", async ({ page, openSce
   await selectOption(page, "Season", "2025–26");
   await openSeasons(page);
 
-  await clickButton(page, /^Thursday Open/);
+  await pressButton(page, /^Thursday Open/);
 
   await expect(page.getByRole("button", { name: "Season: All seasons" })).toBeVisible();
 });
