@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { defineScreenStates } from "../support/defineScreenStates";
+import { startPhoneGame } from "../support/scoring";
 
 function waitForText(text: string | RegExp) {
   return (page: Page) => page.getByText(text).waitFor();
@@ -16,6 +17,15 @@ defineScreenStates("tonight", [
   { name: "no-account", scenario: "noAccount", navigate: waitForText("Sign in to your device") },
   { name: "idle", scenario: "idleGame", navigate: waitForText("Finish game") },
   { name: "stale", scenario: "staleGame", navigate: waitForText("Finish as a 5–3 win?") },
+  {
+    name: "scored-here",
+    scenario: "finishedGame",
+    navigate: async (page) => {
+      await startPhoneGame(page, "Us");
+      await page.getByLabel(/back$/i).click();
+      await page.getByRole("button", { name: "Continue scoring" }).waitFor();
+    },
+  },
 ]);
 
 defineScreenStates("app", [

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { findAccessibilityViolations } from "./findAccessibilityViolations";
 import { saveScreenshots } from "./saveScreenshots";
+import { setColorScheme } from "./setColorScheme";
 import { expect, test } from "./test";
 
 type ScreenState = {
@@ -26,7 +27,7 @@ export function defineScreenStates(feature: string, states: ScreenState[]): void
         page,
       }) => {
         for (const colorScheme of ["light", "dark"] as const) {
-          await page.emulateMedia({ colorScheme });
+          await setColorScheme(page, colorScheme);
           expect(await findAccessibilityViolations(page), colorScheme).toEqual([]);
         }
       });

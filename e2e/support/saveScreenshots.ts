@@ -2,6 +2,7 @@ import path from "node:path";
 
 import type { Page, ViewportSize } from "@playwright/test";
 
+import { setColorScheme } from "./setColorScheme";
 import { waitForStableDom } from "./waitForStableDom";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../screenshots");
@@ -50,7 +51,7 @@ async function setSystemLocale(page: Page, locale: string): Promise<void> {
 /** Saves the current screen in each size, theme and language as `<name>.<variant>.png`. */
 export async function saveScreenshots(page: Page, name: string): Promise<void> {
   for (const colorScheme of ["dark", "light"] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
       await saveScreenshot(page, `${name}.${viewportName}-${colorScheme}`, viewport);
     }

@@ -1,5 +1,6 @@
 import { timeoutManager } from "@tanstack/react-query";
 import { cleanup, configure } from "@testing-library/react-native/pure";
+import { NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 // Each library's own mock of its native module.
@@ -13,6 +14,14 @@ jest.mock(
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+
+// On Android, datetimepicker requires these native modules when it is imported.
+Object.assign(NativeModules, {
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });

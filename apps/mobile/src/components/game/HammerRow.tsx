@@ -63,7 +63,7 @@ export function HammerRow({ name, us, them }: HammerRowProps) {
       </View>
       {isExpanded && (
         <FadeIn>
-          <View className="mb-3 rounded-tile bg-surface-secondary px-3 py-2.5">
+          <View className="mt-1 mb-3 rounded-tile bg-surface-secondary px-3 py-2.5">
             <Text variant="secondary">{t(`hammer.explanations.${name}`)}</Text>
           </View>
         </FadeIn>

@@ -2,14 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { type Game, summarizeGame } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 
+import { useIsTablet } from "../../theme";
 import { Button, Columns } from "../common";
-import { AddDetailsPrompt, MomentumCard, Scoreboard, ShootingCard } from "../game";
+import { AddDetailsPrompt, HammerCard, MomentumCard, Scoreboard, ShootingCard } from "../game";
 import { GameComparisons } from "../recap/GameComparisons";
 import { KeepScoreButton } from "./KeepScoreButton";
 
 export function FinishedGameView({ game }: { game: Game }) {
   const { t } = useTranslation("tonight");
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const counts = summarizeGame(game);
 
   return (
     <Columns
@@ -26,9 +29,10 @@ export function FinishedGameView({ game }: { game: Game }) {
       right={
         <>
           <AddDetailsPrompt game={game} />
-          <ShootingCard counts={summarizeGame(game)} />
+          <ShootingCard counts={counts} />
           <GameComparisons game={game} />
           <KeepScoreButton />
+          {isTablet && <HammerCard counts={counts} />}
         </>
       }
     />
