@@ -67,14 +67,16 @@ describe("in a game won 8–4", () => {
   });
 });
 
-test("deleting a final game's only end asks to delete the whole game", async () => {
+test("deleting a final game's only end deletes the game, after saying so", async () => {
   await renderApp("noGames");
   await startPhoneGame();
   await finishAfterOneEnd();
   await pressButton("Full recap");
   await pressButton("Edit score");
-
   await pressButton("Delete end 1");
+  await screen.findByText("Delete the whole game?");
 
-  expect(screen.getByText("Delete the whole game?")).toBeOnTheScreen();
+  await pressButton("Delete game");
+
+  expect(await screen.findByText("No game in progress.")).toBeOnTheScreen();
 });

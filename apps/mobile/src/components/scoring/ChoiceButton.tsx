@@ -3,8 +3,8 @@ import { Pressable } from "react-native";
 
 import { Text } from "../common";
 
-/** A label shares its row with up to three others, and a larger scale would break it mid-word. */
-const MAX_FONT_SCALE = 1.3;
+/** The labels are already large, and a greater scale would break them mid-word. */
+export const MAX_CHOICE_FONT_SCALE = 1.3;
 
 type ChoiceButtonProps = {
   label: string;
@@ -44,7 +44,7 @@ export function ChoiceButton({
         size={labelSize}
         weight="semibold"
         color={isSelected ? "onPrimary" : "text"}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CHOICE_FONT_SCALE}
         className="text-center"
       >
         {label}

@@ -8,14 +8,16 @@ import { Pressable, View } from "react-native";
 
 import { Icon, Text } from "../common";
 import { ResultRing } from "../game";
-import { ChoiceButton } from "./ChoiceButton";
+import { ChoiceButton, MAX_CHOICE_FONT_SCALE } from "./ChoiceButton";
 import { type ShotChoice, useShotChoices } from "./useShotChoices";
 import type { ShotEntry } from "./useShotEntry";
 
 const ICONS = { draw: Target, hit: Zap, in: RotateCw, out: RotateCcw };
 
+type WideChoiceButtonProps = { choice: ShotChoice<ShotCall | ShotTurn>; isCompact: boolean };
+
 /** Spans the width, so that either thumb reaches it. */
-function WideChoiceButton({ choice }: { choice: ShotChoice<ShotCall | ShotTurn> }) {
+function WideChoiceButton({ choice, isCompact }: WideChoiceButtonProps) {
   const { t } = useTranslation("scoring");
 
   return (
@@ -29,7 +31,11 @@ function WideChoiceButton({ choice }: { choice: ShotChoice<ShotCall | ShotTurn> 
         <Icon icon={ICONS[choice.value]} size={36} color="accent" />
       </View>
       <View className="flex-1">
-        <Text size={26} weight="semibold">
+        <Text
+          size={isCompact ? 22 : 28}
+          weight="semibold"
+          maxFontSizeMultiplier={MAX_CHOICE_FONT_SCALE}
+        >
           {choice.label}
         </Text>
         <Text variant="secondary">{t(`choiceHint.${choice.value}`)}</Text>
@@ -47,7 +53,9 @@ export function ShotChoiceGrid({ shotEntry, isCompact }: ShotChoiceGridProps) {
 
   if (step !== "result") {
     const choices = step === "call" ? calls : turns;
-    return choices.map((choice) => <WideChoiceButton key={choice.value} choice={choice} />);
+    return choices.map((choice) => (
+      <WideChoiceButton key={choice.value} choice={choice} isCompact={isCompact} />
+    ));
   }
   return resultRows.map((row) => (
     <View key={row[0]?.value} className="grow flex-row gap-2.5">

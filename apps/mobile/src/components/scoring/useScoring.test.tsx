@@ -100,6 +100,15 @@ test("Undo last names the shot that it removed", async () => {
   expect(await screen.findByText("Shot 3 removed")).toBeOnTheScreen();
 });
 
+test("in the middle of a shot, Undo last takes back one tap", async () => {
+  const { scoring } = await renderScoring({ shotCount: 1 });
+  tapCallAndTurn(scoring);
+
+  act(() => scoring.current.undoLastAction());
+
+  expect(scoring.current.shotEntry.draft).toEqual({ step: "turn", call: "hit" });
+});
+
 test("scoring the last planned end asks whether to finish", async () => {
   const { scoring } = await renderScoring();
 

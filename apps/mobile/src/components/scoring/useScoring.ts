@@ -32,6 +32,7 @@ export function useScoring(game: Game, hasHaptics = true): Scoring {
   const { saveCommand, isSaving } = useGameWriter(game.id, hasHaptics);
   const promptState = useScoringPrompt(game);
   const shotEntry = useShotEntry(logShot);
+  const hasDraft = shotEntry.draft.step !== "call";
   const undoTarget = getUndoTarget(game);
   const stoneCount = game.openEnd?.shots.length ?? 0;
 
@@ -42,7 +43,7 @@ export function useScoring(game: Game, hasHaptics = true): Scoring {
     });
   }
 
-  function undoLastAction(): void {
+  function undoSavedAction(): void {
     if (!undoTarget) return;
     const message =
       undoTarget.type === "shot"
@@ -67,8 +68,9 @@ export function useScoring(game: Game, hasHaptics = true): Scoring {
     stoneWarning: stoneCount > STONES_PER_END ? t("stoneCount", { count: stoneCount }) : null,
     controlsKey: [isSaving, promptState.prompt, shotEntry.draft.step === "result"].join(),
     isSaving,
-    canUndo: undoTarget !== null,
-    undoLastAction,
+    canUndo: hasDraft || undoTarget !== null,
+    // In the middle of a shot, the last action is a tap and not the previous shot.
+    undoLastAction: hasDraft ? shotEntry.undoTap : undoSavedAction,
     scoreEnd,
     finishGame: () => saveCommand({ type: "finishGame" }),
   };
