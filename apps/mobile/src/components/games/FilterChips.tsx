@@ -21,7 +21,7 @@ export function FilterChips({ filter, onChange }: FilterChipsProps) {
   }));
 
   return (
-    <View className="pt-1.5">
+    <View className="pt-1.5 pb-1">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -1,9 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { countGames } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import Trash from "lucide-react-native/icons/trash-2";
-import { useEffect, useState } from "react";
-import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form";
+import { useState } from "react";
 
 import {
   type GameGroupType,
@@ -12,37 +10,24 @@ import {
 } from "../../queries/gameGroupQueries";
 import { Button, ConfirmDialog, useShowToast } from "../common";
 
-type DeleteGroupButtonProps<Input extends FieldValues> = {
+type DeleteGroupButtonProps = {
   type: GameGroupType;
   groupId: string;
   name: string;
-  form: UseFormReturn<Input>;
+  onDeleted: () => void;
 };
 
-/** Deletes a season or a league after a confirmation, and then leaves its form. */
-export function DeleteGroupButton<Input extends FieldValues>({
-  type,
-  groupId,
-  name,
-  form,
-}: DeleteGroupButtonProps<Input>) {
+export function DeleteGroupButton({ type, groupId, name, onDeleted }: DeleteGroupButtonProps) {
   const { t } = useTranslation(["seasons", "common"]);
-  const navigation = useNavigation();
   const showToast = useShowToast();
   const deleteGroup = useDeleteGroup(type);
   const results = useGroupResults().data?.[groupId];
-  const [step, setStep] = useState<"idle" | "confirming" | "deleted">("idle");
-  const { isDirty } = useFormState({ control: form.control });
-
-  // Until its reset has rendered, the form would ask about discarding its edits.
-  useEffect(() => {
-    if (step === "deleted" && !isDirty) navigation.goBack();
-  }, [step, isDirty, navigation]);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function handleDeleted(): void {
-    form.reset();
+    setIsConfirming(false);
     showToast(t(`${type}.deleted`));
-    setStep("deleted");
+    onDeleted();
   }
 
   return (
@@ -51,11 +36,11 @@ export function DeleteGroupButton<Input extends FieldValues>({
         variant="danger"
         icon={Trash}
         label={t(`${type}.delete`)}
-        onPress={() => setStep("confirming")}
+        onPress={() => setIsConfirming(true)}
         className="mt-5"
       />
       <ConfirmDialog
-        isVisible={step === "confirming"}
+        isVisible={isConfirming}
         isDestructive
         title={t("deleteTitle", { name })}
         message={
@@ -63,7 +48,7 @@ export function DeleteGroupButton<Input extends FieldValues>({
         }
         confirmLabel={t("common:actions.delete")}
         isLoading={deleteGroup.isPending}
-        onCancel={() => setStep("idle")}
+        onCancel={() => setIsConfirming(false)}
         onConfirm={() => deleteGroup.mutate(groupId, { onSuccess: handleDeleted })}
       />
     </>

@@ -15,9 +15,13 @@ export function GroupLists({ seasons, leagues, resultsById }: GroupListsProps) {
   const { createSeason, createLeague, editSeason, editLeague, openCard } =
     useGroupNavigation(seasons);
 
+  function formatUnbreakableDate(date: string): string {
+    return formatMediumDate(date).replaceAll(" ", "\u00a0");
+  }
+
   function describeDates({ startDate, endDate }: Season): string {
-    const start = startDate && formatMediumDate(startDate);
-    const end = endDate && formatMediumDate(endDate);
+    const start = startDate && formatUnbreakableDate(startDate);
+    const end = endDate && formatUnbreakableDate(endDate);
     if (start && end) return t("dates.range", { start, end });
     if (start) return t("dates.from", { start });
     return end ? t("dates.until", { end }) : t("dates.none");

@@ -3,8 +3,12 @@ import { useTranslation } from "@shotstone/i18n";
 import Pencil from "lucide-react-native/icons/pencil";
 import { Pressable, View } from "react-native";
 
+import { useFontScale } from "../../theme";
 import { IconButton, Text } from "../common";
 import { RecordText } from "../games/RecordText";
+
+/** Below this width, scaled with the text, the record moves under the name. */
+const MIN_NAME_WIDTH = 96;
 
 type GroupRowProps = {
   name: string;
@@ -17,6 +21,7 @@ type GroupRowProps = {
 
 export function GroupRow({ name, subtitle, results, onOpenCard, onEdit }: GroupRowProps) {
   const { t } = useTranslation(["seasons", "games"]);
+  const fontScale = useFontScale();
 
   return (
     <View className="flex-row items-center pr-1">
@@ -24,9 +29,9 @@ export function GroupRow({ name, subtitle, results, onOpenCard, onEdit }: GroupR
         role="button"
         accessibilityHint={t("openCardHint")}
         onPress={onOpenCard}
-        className="min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pr-1 pl-4 active:opacity-60"
+        className="min-h-16 flex-1 flex-row flex-wrap content-center items-center gap-x-3 py-2.5 pr-1 pl-4 active:opacity-60"
       >
-        <View className="flex-1">
+        <View className="flex-1" style={{ minWidth: MIN_NAME_WIDTH * fontScale }}>
           <Text weight="semibold">{name}</Text>
           <Text variant="secondary" size={13}>
             {subtitle}
