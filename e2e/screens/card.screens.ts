@@ -4,7 +4,7 @@ import { openCard } from "../support/card";
 import { defineScreenStates } from "../support/defineScreenStates";
 import { openSeasons, selectOption } from "../support/games";
 import { pressButton } from "../support/scoring";
-import { openTab } from "../support/test";
+import { openTab, test } from "../support/test";
 
 function openFilteredCard(filterName: string, optionName: string) {
   return async (page: Page) => {
@@ -37,11 +37,6 @@ defineScreenStates("card", [
   { name: "one-game", scenario: "singleGame", navigate: openCard },
   { name: "long-text", scenario: "longText", navigate: openCard },
   {
-    name: "2000-games",
-    scenario: "largeDataset",
-    navigate: openFilteredCard("Season", "All seasons"),
-  },
-  {
     name: "no-games",
     scenario: "noGames",
     async navigate(page) {
@@ -50,3 +45,23 @@ defineScreenStates("card", [
     },
   },
 ]);
+
+test.describe("with a browser profile on disk", () => {
+  test.slow();
+  // The default context keeps its files in memory, where seeding 2,000 games times out.
+  test.use({
+    async context({ playwright }, use) {
+      const context = await playwright.chromium.launchPersistentContext("");
+      await use(context);
+      await context.close();
+    },
+  });
+
+  defineScreenStates("card", [
+    {
+      name: "2000-games",
+      scenario: "largeDataset",
+      navigate: openFilteredCard("Season", "All seasons"),
+    },
+  ]);
+});

@@ -2,6 +2,9 @@ import { View } from "react-native";
 
 import { Text } from "../common";
 
+/** A longer value, such as a lifetime's record, needs smaller type to fit at 320 pt. */
+const MAX_FULL_SIZE_LENGTH = 8;
+
 type FigureTileProps = { label: string; value: string; detail: string; accessibilityLabel: string };
 
 /** One of a row of equally wide figures. */
@@ -16,7 +19,12 @@ export function FigureTile({ label, value, detail, accessibilityLabel }: FigureT
       <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
-      <Text variant="figure" size={19} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="figure"
+        size={value.length > MAX_FULL_SIZE_LENGTH ? 17 : 22}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       <Text variant="caption" className="text-center">

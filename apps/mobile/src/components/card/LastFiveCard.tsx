@@ -26,14 +26,19 @@ function GameButton({ game }: { game: GameSummary }) {
   return (
     <Pressable
       role="button"
-      aria-label={labelParts.filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Recap", { gameId: game.id })}
-      className="w-1/5 items-center gap-1 active:opacity-60"
+      className="w-1/5 active:opacity-60"
     >
-      <ResultBadge result={game.result} />
-      <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
-        {score}
-      </Text>
+      <View
+        role="img"
+        aria-label={labelParts.filter(Boolean).join(", ")}
+        className="items-center gap-1"
+      >
+        <ResultBadge result={game.result} />
+        <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+          {score}
+        </Text>
+      </View>
     </Pressable>
   );
 }

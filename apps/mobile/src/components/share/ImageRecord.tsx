@@ -19,7 +19,7 @@ export function ImageRecord({ counts, latestResults }: ImageRecordProps) {
       <ImageDivider />
       <View>
         <View className="flex-row items-center" style={{ gap: toPoints(12) }}>
-          <ImageText size={72} weight="bold" className="flex-1">
+          <ImageText size={72} fullSizeLength={10} weight="bold" className="flex-1">
             {formatRecord(counts)}
           </ImageText>
           {latestResults.map(({ id, result }) => (
