@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { selectDevOption, toggleDevSwitch } from "./support/devPanel";
 import { expect, test } from "./support/test";
+import { waitForStableDom } from "./support/waitForStableDom";
 
 const UNSUCCESSFUL_OUTCOMES = [
   { outcome: "Pending", expectedMessage: "Your purchase is waiting for approval." },
@@ -53,4 +54,15 @@ test("restoring without an earlier purchase says that none was found", async ({ 
   await page.getByRole("button", { name: "Restore purchase" }).click();
 
   await expect(page.getByRole("alert")).toContainText("No earlier purchase was found.");
+});
+
+test("a pending purchase is still shown after a tablet is rotated", async ({ page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await purchaseWithOutcome(page, "Pending");
+  await page.getByRole("alert").waitFor();
+
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await waitForStableDom(page);
+
+  await expect(page.getByRole("alert")).toContainText("Your purchase is waiting for approval.");
 });

@@ -4,7 +4,7 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { Banner, Button } from "../common";
-import { type UnlockNotice, useUnlock } from "./useUnlock";
+import type { Unlock, UnlockNotice } from "./useUnlock";
 
 const NOTICE_STYLES = {
   pending: { icon: Clock, tone: "warning" },
@@ -15,9 +15,9 @@ const NOTICE_STYLES = {
   restoreFailed: { icon: TriangleAlert, tone: "danger" },
 } as const satisfies Record<UnlockNotice, object>;
 
-export function UnlockActions() {
+export function UnlockActions({ unlock }: { unlock: Unlock }) {
   const { t } = useTranslation(["unlock", "common"]);
-  const { price, isPriceLoading, reloadPrice, activeMethod, notice, requestUnlock } = useUnlock();
+  const { price, isPriceLoading, reloadPrice, activeMethod, notice, requestUnlock } = unlock;
 
   return (
     <>

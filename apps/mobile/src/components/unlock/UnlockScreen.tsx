@@ -10,6 +10,7 @@ import { SyncControls } from "../settings/SyncControls";
 import { IntroLayout } from "../welcome/IntroLayout";
 import { UnlockActions } from "./UnlockActions";
 import { UnlockHero } from "./UnlockHero";
+import { useUnlock } from "./useUnlock";
 
 const FEATURES = [
   { name: "live", icon: Radio },
@@ -20,8 +21,11 @@ const FEATURES = [
 
 export function UnlockScreen() {
   const { t } = useTranslation("unlock");
+  // The state is held here because rotating a tablet remounts the content of IntroLayout.
+  const unlock = useUnlock();
+
   return (
-    <IntroLayout hero={<UnlockHero />} actions={<UnlockActions />}>
+    <IntroLayout hero={<UnlockHero />} actions={<UnlockActions unlock={unlock} />}>
       <View className="grow justify-center gap-4 px-1 py-1">
         {FEATURES.map(({ name, icon }) => (
           <FeatureRow

@@ -11,7 +11,7 @@ import { useExclusiveAction, useShowToast } from "../common";
 export type UnlockNotice =
   Exclude<UnlockOutcome, "purchased" | "restored"> | `${UnlockMethod}Failed` | "priceFailed";
 
-type Unlock = {
+export type Unlock = {
   /** Undefined while it loads, and after it has failed to. */
   price: string | undefined;
   isPriceLoading: boolean;
