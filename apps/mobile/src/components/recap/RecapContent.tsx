@@ -60,7 +60,6 @@ export function RecapContent({ game, onDeleted }: { game: Game; onDeleted?: () =
                 <Text selectable>{game.details.notes}</Text>
               </Card>
             )}
-            <DetailsCard game={game} />
             {game.status !== "live" && (
               <Button
                 variant="secondary"
