@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 
 import type { Clock } from "@shotstone/domain";
-import { createLocalStore, type LocalStore } from "@shotstone/mobile/src/repositories/localStore";
+import {
+  createLocalStore,
+  type LocalStore,
+} from "@shotstone/mobile/src/repositories/store/localStore";
 
 import { createFakeClock } from "./fakeClock";
 import { openSqlJsDatabase } from "./sqlJsDatabase";

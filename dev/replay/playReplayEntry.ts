@@ -3,8 +3,8 @@ import {
   getGame,
   saveGameCommand,
   saveStartedGame,
-} from "@shotstone/mobile/src/repositories/gameRepository";
-import type { LocalStore } from "@shotstone/mobile/src/repositories/localStore";
+} from "@shotstone/mobile/src/repositories/game/gameRepository";
+import type { LocalStore } from "@shotstone/mobile/src/repositories/store/localStore";
 
 import type { ReplayEntry } from "./replayFile";
 

@@ -1,8 +1,8 @@
 import { saveLeague } from "@shotstone/domain";
 import { openDevice } from "@shotstone/mobile/src/device/openDevice";
-import { saveGameCommand } from "@shotstone/mobile/src/repositories/gameRepository";
-import type { LocalStore } from "@shotstone/mobile/src/repositories/localStore";
-import { saveRecords } from "@shotstone/mobile/src/repositories/saveRecords";
+import { saveGameCommand } from "@shotstone/mobile/src/repositories/game/gameRepository";
+import type { LocalStore } from "@shotstone/mobile/src/repositories/store/localStore";
+import { saveRecords } from "@shotstone/mobile/src/repositories/store/saveRecords";
 
 import { createTestEnvironment } from "../environment/createTestEnvironment";
 import { playReplayEntry } from "./playReplayEntry";

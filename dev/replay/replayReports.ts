@@ -10,9 +10,9 @@ import {
   type Shooting,
   summarizeGame,
 } from "@shotstone/domain";
-import { getGame } from "@shotstone/mobile/src/repositories/gameRepository";
-import { sumGames } from "@shotstone/mobile/src/repositories/gameSummaryRepository";
-import type { LocalStore } from "@shotstone/mobile/src/repositories/localStore";
+import { getGame } from "@shotstone/mobile/src/repositories/game/gameRepository";
+import { sumGames } from "@shotstone/mobile/src/repositories/history/gameSummaryRepository";
+import type { LocalStore } from "@shotstone/mobile/src/repositories/store/localStore";
 
 export type Report = Record<string, unknown>;
 

@@ -1,6 +1,6 @@
 import { DeviceProvider } from "@shotstone/mobile/src/device/DeviceProvider";
 import { openDevice } from "@shotstone/mobile/src/device/openDevice";
-import { updateWatchSettings } from "@shotstone/mobile/src/repositories/profileRepository";
+import { updateWatchSettings } from "@shotstone/mobile/src/repositories/shared/profileRepository";
 import { pressButton } from "@shotstone/mobile/src/testing/pressButton";
 import { renderComponent } from "@shotstone/mobile/src/testing/renderComponent";
 import { tapShot } from "@shotstone/mobile/src/testing/scoring";

@@ -7,13 +7,13 @@ import {
 import { useDevice } from "@shotstone/mobile/src/device/DeviceProvider";
 import type { Device } from "@shotstone/mobile/src/device/openDevice";
 import type { PreferenceKey } from "@shotstone/mobile/src/queries/usePreference";
-import { listLatestGames } from "@shotstone/mobile/src/repositories/gameSummaryRepository";
-import type { LocalStore } from "@shotstone/mobile/src/repositories/localStore";
+import { listLatestGames } from "@shotstone/mobile/src/repositories/history/gameSummaryRepository";
 import {
   getWatchSettings,
   updateProfile,
   updateWatchSettings,
-} from "@shotstone/mobile/src/repositories/profileRepository";
+} from "@shotstone/mobile/src/repositories/shared/profileRepository";
+import type { LocalStore } from "@shotstone/mobile/src/repositories/store/localStore";
 import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
 import {
   type UseMutationResult,

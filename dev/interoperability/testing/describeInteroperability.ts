@@ -9,8 +9,8 @@ import {
 } from "@shotstone/domain";
 import { buildGameRecords } from "@shotstone/domain/testing/buildGame";
 import { createTestContext } from "@shotstone/domain/testing/createTestContext";
-import { getGame } from "@shotstone/mobile/src/repositories/gameRepository";
-import { getWatchSettings } from "@shotstone/mobile/src/repositories/profileRepository";
+import { getGame } from "@shotstone/mobile/src/repositories/game/gameRepository";
+import { getWatchSettings } from "@shotstone/mobile/src/repositories/shared/profileRepository";
 import { describe, expect, test } from "vitest";
 
 import { createFakeCloud } from "../../fakeCloudStore";

@@ -1,4 +1,4 @@
-import { getGame } from "@shotstone/mobile/src/repositories/gameRepository";
+import { getGame } from "@shotstone/mobile/src/repositories/game/gameRepository";
 import { expect } from "vitest";
 
 import { listStoredRecords } from "../../testing/openTestDevice";

@@ -1,6 +1,6 @@
 import { initializeDatabase } from "@shotstone/mobile/src/db/initializeDatabase";
-import { createLocalStore } from "@shotstone/mobile/src/repositories/localStore";
-import { createSyncRepository } from "@shotstone/mobile/src/repositories/syncRepository";
+import { createLocalStore } from "@shotstone/mobile/src/repositories/store/localStore";
+import { createSyncRepository } from "@shotstone/mobile/src/repositories/sync/syncRepository";
 import { createSyncService } from "@shotstone/sync";
 
 import { createFakeClock } from "../../fakeClock";

@@ -2,7 +2,7 @@ import { GameCommandError, groupRecordsByGame, readGame } from "@shotstone/domai
 import {
   saveGameCommand,
   saveStartedGame,
-} from "@shotstone/mobile/src/repositories/gameRepository";
+} from "@shotstone/mobile/src/repositories/game/gameRepository";
 
 import { listStoredRecords } from "../../testing/openTestDevice";
 import { InjectedStorageError } from "./simulatedDevice";

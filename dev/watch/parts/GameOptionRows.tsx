@@ -1,6 +1,6 @@
 import { GAME_LENGTHS } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
-import type { GameOptions } from "@shotstone/mobile/src/repositories/ownGameRepository";
+import type { GameOptions } from "@shotstone/mobile/src/repositories/game/ownGameRepository";
 
 import { WatchRow } from "./WatchRow";
 

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 
 import { createFakeCloud } from "../../../../dev/fakeCloudStore";
 import { dropNotifications, openTestDevice } from "../../../../dev/testing/openTestDevice";
-import { getGame, saveGameCommand, saveStartedGame } from "../repositories/gameRepository";
+import { getGame, saveGameCommand, saveStartedGame } from "../repositories/game/gameRepository";
 
 const GAME_SETUP = { hammerFirstEnd: "us", plannedEnds: 8, gameFormat: "fours" };
 

@@ -2,8 +2,8 @@ import { createSyncService, createSyncStateStorage, type SyncService } from "@sh
 import type { QueryClient } from "@tanstack/react-query";
 
 import { createQueryClient, invalidateChangedQueries } from "../queries/queryClient";
-import { createLocalStore, type LocalStore } from "../repositories/localStore";
-import { createSyncRepository } from "../repositories/syncRepository";
+import { createLocalStore, type LocalStore } from "../repositories/store/localStore";
+import { createSyncRepository } from "../repositories/sync/syncRepository";
 import type { DeviceServices } from "../services/appServices";
 
 const SYNC_STATE_KEY = "syncState";

@@ -2,7 +2,7 @@ import type { CardFilter } from "@shotstone/domain";
 import { keepPreviousData, type UseQueryResult, useQuery } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
-import { getCard, type PlayerCard } from "../repositories/cardRepository";
+import { getCard, type PlayerCard } from "../repositories/history/cardRepository";
 
 export function useCard(filter: CardFilter | null): UseQueryResult<PlayerCard> {
   const { store } = useDevice();

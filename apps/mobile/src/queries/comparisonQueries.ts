@@ -5,7 +5,7 @@ import {
   type ComparisonKeys,
   type ComparisonTotals,
   getComparisonTotals,
-} from "../repositories/comparisonRepository";
+} from "../repositories/history/comparisonRepository";
 
 export function useComparisonTotals({
   seasonId,

@@ -11,7 +11,7 @@ import {
   type GameWithDraft,
   getGameWithDraft,
   saveDetailsDraft,
-} from "../repositories/gameDetailsRepository";
+} from "../repositories/game/gameDetailsRepository";
 
 export function useGameWithDraft(gameId: string): UseQueryResult<GameWithDraft | null> {
   const { store } = useDevice();

@@ -7,9 +7,9 @@ import {
 } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
-import { removeLeague, upsertLeague } from "../repositories/leagueRepository";
-import { sumResultsBySeasonAndLeague } from "../repositories/resultCountRepository";
-import { removeSeason, upsertSeason } from "../repositories/seasonRepository";
+import { sumResultsBySeasonAndLeague } from "../repositories/history/resultCountRepository";
+import { removeLeague, upsertLeague } from "../repositories/shared/leagueRepository";
+import { removeSeason, upsertSeason } from "../repositories/shared/seasonRepository";
 
 /** The two ways in which games are grouped. */
 export type GameGroupType = "season" | "league";

@@ -10,15 +10,15 @@ import {
 } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
-import type { GameFilter } from "../repositories/gameFilter";
+import type { GameFilter } from "../repositories/history/gameFilter";
 import {
   FIRST_PAGE_CURSOR,
   findMatchingGameId,
   type GamesPage,
   getGamesPage,
-} from "../repositories/gameListRepository";
-import { sumGames } from "../repositories/gameSummaryRepository";
-import { listUsedNames, type UsedNameField } from "../repositories/usedNameRepository";
+} from "../repositories/history/gameListRepository";
+import { sumGames } from "../repositories/history/gameSummaryRepository";
+import { listUsedNames, type UsedNameField } from "../repositories/history/usedNameRepository";
 
 const GAME_PAGES_KEY = ["history", "gamePages"] as const;
 

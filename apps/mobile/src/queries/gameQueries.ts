@@ -9,8 +9,8 @@ import {
 
 import { useDevice } from "../device/DeviceProvider";
 import { useSyncValue } from "../device/useSyncState";
-import { getGame, saveGameCommand } from "../repositories/gameRepository";
-import { getTonightGames, type TonightGames } from "../repositories/tonightRepository";
+import { getGame, saveGameCommand } from "../repositories/game/gameRepository";
+import { getTonightGames, type TonightGames } from "../repositories/game/tonightRepository";
 
 /** The data is null for a game that is unknown or deleted. */
 export function useGame(gameId: string): UseQueryResult<Game | null> {

@@ -7,7 +7,11 @@ import {
 } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
-import { getProfile, getWatchSettings, updateProfile } from "../repositories/profileRepository";
+import {
+  getProfile,
+  getWatchSettings,
+  updateProfile,
+} from "../repositories/shared/profileRepository";
 
 export function useProfile(): UseQueryResult<Profile> {
   const { store } = useDevice();

@@ -1,6 +1,6 @@
 import { type Query, QueryClient } from "@tanstack/react-query";
 
-import type { StoreChanges } from "../repositories/localStore";
+import type { StoreChanges } from "../repositories/store/localStore";
 
 /**
  * The first element of a query key says which commits invalidate the query:

@@ -7,12 +7,12 @@ import {
 } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
-import { savePastGame } from "../repositories/gameRepository";
+import { savePastGame } from "../repositories/game/gameRepository";
 import {
   type GameOptions,
   getDefaultGameOptions,
   startOrResumeGame,
-} from "../repositories/ownGameRepository";
+} from "../repositories/game/ownGameRepository";
 
 export function useDefaultGameOptions(): UseQueryResult<GameOptions> {
   const { store } = useDevice();

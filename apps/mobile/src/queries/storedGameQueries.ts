@@ -2,8 +2,8 @@ import type { GameCounts } from "@shotstone/domain";
 import { type UseQueryResult, useQuery } from "@tanstack/react-query";
 
 import { useDevice } from "../device/DeviceProvider";
-import { sumGames } from "../repositories/gameSummaryRepository";
-import { countStoredGames } from "../repositories/storedGameRepository";
+import { countStoredGames } from "../repositories/backup/storedGameRepository";
+import { sumGames } from "../repositories/history/gameSummaryRepository";
 
 export function useStoredGameCount(): UseQueryResult<number> {
   const { store } = useDevice();

@@ -1,8 +1,8 @@
 import { act } from "@testing-library/react-native";
 
 import { openDevice } from "../device/openDevice";
-import { saveGameCommand } from "../repositories/gameRepository";
-import { getTonightGames } from "../repositories/tonightRepository";
+import { saveGameCommand } from "../repositories/game/gameRepository";
+import { getTonightGames } from "../repositories/game/tonightRepository";
 
 /** Runs `command` on the scenario's watch, against its current game, and uploads the result. */
 export async function runWatchCommand(environment, command) {

@@ -2,7 +2,7 @@ import { flattenGameRecords } from "@shotstone/domain";
 import { buildGameRecords } from "@shotstone/domain/testing/buildGame";
 import { createTestContext } from "@shotstone/domain/testing/createTestContext";
 
-import { saveRecords } from "../repositories/saveRecords";
+import { saveRecords } from "../repositories/store/saveRecords";
 
 const ENDS_BY_RESULT = {
   win: [{ scorer: "us", points: 2 }],

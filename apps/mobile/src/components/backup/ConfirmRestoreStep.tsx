@@ -4,7 +4,7 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
-import type { RestorePreview } from "../../repositories/restoreRepository";
+import type { RestorePreview } from "../../repositories/backup/restoreRepository";
 import { Banner, Button, EmptyState, Screen, SectionHeader, Text } from "../common";
 import { ScoreboardPanel } from "../game";
 import { RestoreSummaryList } from "./RestoreSummaryList";

@@ -3,7 +3,7 @@ import { formatBackup, serializeBackupRecords } from "@shotstone/domain";
 import { TEST_START_TIME } from "@shotstone/domain/testing/createTestContext";
 import { screen } from "@testing-library/react-native";
 
-import { countStoredGames } from "../../repositories/storedGameRepository";
+import { countStoredGames } from "../../repositories/backup/storedGameRepository";
 import { createPickedFile } from "../../testing/createPickedFile";
 import { pressButton } from "../../testing/pressButton";
 import { renderSettings } from "../../testing/renderSettings";

@@ -6,7 +6,7 @@ import { createI18n } from "@shotstone/i18n";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
 
-import { saveRecords } from "../../repositories/saveRecords";
+import { saveRecords } from "../../repositories/store/saveRecords";
 import { createCsvExport } from "./createCsvExport";
 import { createGamesTable, createShotsTable } from "./csvTables";
 

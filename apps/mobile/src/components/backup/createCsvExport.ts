@@ -6,10 +6,10 @@ import {
   type SeasonsAndLeagues,
 } from "@shotstone/domain";
 
-import type { LocalStore } from "../../repositories/localStore";
-import type { ProgressListener } from "../../repositories/mapInBatches";
-import { loadSeasonsAndLeagues } from "../../repositories/seasonsAndLeagues";
-import { mapStoredGames } from "../../repositories/storedGameRepository";
+import { mapStoredGames } from "../../repositories/backup/storedGameRepository";
+import { loadSeasonsAndLeagues } from "../../repositories/store/loadSeasonsAndLeagues";
+import type { LocalStore } from "../../repositories/store/localStore";
+import type { ProgressListener } from "../../repositories/store/mapInBatches";
 import type { CsvTable, ExportedGame } from "./csvTables";
 import { formatCsvRow, joinCsvRows } from "./formatCsv";
 

@@ -4,7 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { getLocales } from "expo-localization";
 
 import { useDevice } from "../../device/DeviceProvider";
-import { createBackup } from "../../repositories/backupRepository";
+import { createBackup } from "../../repositories/backup/backupRepository";
 import type { TextFile } from "../../services/appServices";
 import { useServices } from "../../services/ServicesContext";
 import { useExclusiveAction, useShowToast } from "../common";

@@ -5,7 +5,7 @@ import {
   previewRestore,
   type RestorePreview,
   restoreRecords,
-} from "../../repositories/restoreRepository";
+} from "../../repositories/backup/restoreRepository";
 import { useServices } from "../../services/ServicesContext";
 import { useExclusiveAction } from "../common";
 import { useProgressPercent } from "./useProgressPercent";

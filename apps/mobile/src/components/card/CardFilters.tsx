@@ -2,7 +2,7 @@ import type { CardFilter } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
-import type { PlayerCard } from "../../repositories/cardRepository";
+import type { PlayerCard } from "../../repositories/history/cardRepository";
 import { PickerChip } from "../common";
 import { useLeagueOptions, useSeasonOptions } from "../seasons/pickerOptions";
 

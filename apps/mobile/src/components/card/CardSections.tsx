@@ -1,4 +1,4 @@
-import type { PlayerCard } from "../../repositories/cardRepository";
+import type { PlayerCard } from "../../repositories/history/cardRepository";
 import { Columns } from "../common";
 import { CallTurnCard, HammerCard } from "../game";
 import { FirstHammerCard } from "./FirstHammerCard";

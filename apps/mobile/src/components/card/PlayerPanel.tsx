@@ -2,7 +2,7 @@ import { calculateShooting } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
-import type { PlayerCard } from "../../repositories/cardRepository";
+import type { PlayerCard } from "../../repositories/history/cardRepository";
 import { FadeIn, Text } from "../common";
 import { ScoreboardPanel } from "../game";
 import { describeHouse, formatHouseCaption } from "./houseText";

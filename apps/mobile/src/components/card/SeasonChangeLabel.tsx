@@ -4,7 +4,7 @@ import TrendingDown from "lucide-react-native/icons/trending-down";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { View } from "react-native";
 
-import type { SeasonChange } from "../../repositories/cardRepository";
+import type { SeasonChange } from "../../repositories/history/cardRepository";
 import { Icon, Text } from "../common";
 
 const DIRECTION_ICONS = { up: TrendingUp, down: TrendingDown, equal: Equal };

@@ -4,7 +4,7 @@ import { useFormContext, useWatch } from "react-hook-form";
 import { ScrollView, View } from "react-native";
 
 import { useUsedNames } from "../../queries/gameListQueries";
-import type { UsedNameField } from "../../repositories/usedNameRepository";
+import type { UsedNameField } from "../../repositories/history/usedNameRepository";
 import { Chip } from "../common";
 import { DetailsTextField, type TextFieldName } from "./DetailsTextField";
 

@@ -3,7 +3,7 @@ import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { useMatchingResults } from "../../queries/gameListQueries";
-import type { GameFilter } from "../../repositories/gameFilter";
+import type { GameFilter } from "../../repositories/history/gameFilter";
 import { Button, Text } from "../common";
 import { RecordText } from "./RecordText";
 

@@ -5,7 +5,7 @@ import {
   type ResultCounts,
 } from "@shotstone/domain";
 
-import type { GamesPage } from "../../repositories/gameListRepository";
+import type { GamesPage } from "../../repositories/history/gameListRepository";
 
 type MonthItem = { type: "month"; key: string; month: string; results: ResultCounts };
 

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from "react";
 
 import { useGamePages, useSliceGamePages } from "../../queries/gameListQueries";
-import type { GameFilter } from "../../repositories/gameFilter";
+import type { GameFilter } from "../../repositories/history/gameFilter";
 import { buildGameListItems, type GameListItem } from "./buildGameListItems";
 
 /** A further page drops the one at the other end, which bounds the list's memory. */

@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { useMatchingGameId } from "../../queries/gameListQueries";
-import type { GameFilter } from "../../repositories/gameFilter";
+import type { GameFilter } from "../../repositories/history/gameFilter";
 import { useIsTablet } from "../../theme";
 
 export type GameSelection = {

@@ -1,7 +1,7 @@
 import { GAME_FORMATS, GAME_LENGTHS } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 
-import type { GameOptions } from "../../repositories/ownGameRepository";
+import type { GameOptions } from "../../repositories/game/ownGameRepository";
 import { SegmentedControl } from "../common";
 
 type GameOptionFieldsProps = {

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
 import { useStartGame } from "../../queries/scoringQueries";
-import type { GameOptions } from "../../repositories/ownGameRepository";
+import type { GameOptions } from "../../repositories/game/ownGameRepository";
 import { DoubleTapGuard, Icon, Text } from "../common";
 import { HouseIllustration } from "../game";
 import { ChoiceButton } from "./ChoiceButton";

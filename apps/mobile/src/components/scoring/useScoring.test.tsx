@@ -6,7 +6,7 @@ import { impactAsync } from "expo-haptics";
 
 import { DeviceProvider } from "../../device/DeviceProvider";
 import { openDevice } from "../../device/openDevice";
-import { getGame, saveGameCommand, saveStartedGame } from "../../repositories/gameRepository";
+import { getGame, saveGameCommand, saveStartedGame } from "../../repositories/game/gameRepository";
 import { renderComponent } from "../../testing/renderComponent";
 import { Toast } from "../common";
 import { GameLoader } from "../game";

@@ -8,7 +8,7 @@ import {
 } from "@shotstone/domain";
 import type { TFunction } from "@shotstone/i18n";
 
-import type { PlayerCard } from "../../repositories/cardRepository";
+import type { PlayerCard } from "../../repositories/history/cardRepository";
 import { joinLabels } from "../card/joinLabels";
 import { type HiddenNames, type ImageNames, removeHiddenNames } from "./removeHiddenNames";
 

@@ -3,7 +3,7 @@ import { useCallback } from "react";
 
 import { useDevice } from "../../device/DeviceProvider";
 import { useTonightGames } from "../../queries/gameQueries";
-import type { TonightGames } from "../../repositories/tonightRepository";
+import type { TonightGames } from "../../repositories/game/tonightRepository";
 
 const LIVE_POLL_INTERVAL_MS = 5_000;
 const DEFAULT_POLL_INTERVAL_MS = 20_000;

@@ -1,0 +1,68 @@
+import {
+  addPastGame,
+  type CommandContext,
+  flattenGameRecords,
+  type Game,
+  type GameCommand,
+  GameCommandError,
+  type GameRecords,
+  type GameSetup,
+  type PastGameInput,
+  readGame,
+  resolveGameReferences,
+  runGameCommand,
+  type SyncRecord,
+  startGame,
+} from "@shotstone/domain";
+
+import { loadSeasonsAndLeagues } from "../store/loadSeasonsAndLeagues";
+import type { LocalStore } from "../store/localStore";
+import { loadGameRecords } from "../store/recordRepository";
+import { saveRecords } from "../store/saveRecords";
+
+/** Returns the game with its season and league resolved, or null if it is unknown or deleted. */
+export async function getGame(store: LocalStore, gameId: string): Promise<Game | null> {
+  const [records] = await loadGameRecords(store.database, [gameId]);
+  if (!records || records.game.deleted) return null;
+
+  const game = readGame(records);
+  const references = resolveGameReferences(
+    game.startedAt,
+    game.hasDetails ? game.details : null,
+    await loadSeasonsAndLeagues(store.database),
+  );
+  return { ...game, details: { ...game.details, ...references } };
+}
+
+async function saveNewGame(
+  store: LocalStore,
+  createRecords: (context: CommandContext) => GameRecords,
+): Promise<string> {
+  const [game] = await saveRecords(store, (_, context) =>
+    flattenGameRecords(createRecords(context)),
+  );
+  return game.id;
+}
+
+/** Returns the id of the new live game. */
+export function saveStartedGame(store: LocalStore, setup: GameSetup): Promise<string> {
+  return saveNewGame(store, (context) => startGame(setup, context));
+}
+
+/** Returns the id of the new final game. */
+export function savePastGame(store: LocalStore, input: PastGameInput): Promise<string> {
+  return saveNewGame(store, (context) => addPastGame(input, context));
+}
+
+/** Runs `command` on the stored game, not on what a screen last saw, and returns what it changed. */
+export function saveGameCommand(
+  store: LocalStore,
+  gameId: string,
+  command: GameCommand,
+): Promise<SyncRecord[]> {
+  return saveRecords(store, async (transaction, context) => {
+    const [records] = await loadGameRecords(transaction, [gameId]);
+    if (!records) throw new GameCommandError("gameNotFound", `game ${gameId} is not stored`);
+    return runGameCommand(records, command, context);
+  });
+}

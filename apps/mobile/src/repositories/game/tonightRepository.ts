@@ -1,0 +1,47 @@
+import {
+  formatTimestamp,
+  type Game,
+  type GameSummary,
+  HOUR_MS,
+  selectTonightGames,
+} from "@shotstone/domain";
+
+import { GAME_SUMMARY_SELECTION } from "../store/gameSummaryColumns";
+import type { LocalStore } from "../store/localStore";
+import { getGame } from "./gameRepository";
+
+export type TonightGames = {
+  featuredGame: Game | null;
+  /** Every other live game and the day's other final games, newest first. */
+  otherGames: GameSummary[];
+  /** A live game with no activity for 12 hours, which the user is prompted to finish. */
+  staleGame: Game | null;
+};
+
+/** Wide enough for a day's games and for a watch whose clock is ahead; a game dated 2099 is outside. */
+const CANDIDATE_WINDOW_MS = 48 * HOUR_MS;
+
+function listCandidates(store: LocalStore, now: number): Promise<GameSummary[]> {
+  return store.database.queryRows<GameSummary>(
+    `SELECT ${GAME_SUMMARY_SELECTION} FROM game_summaries
+     WHERE status = 'live' OR (status = 'final' AND started_at BETWEEN ? AND ?)
+     ORDER BY started_at DESC, id DESC`,
+    [formatTimestamp(now - CANDIDATE_WINDOW_MS), formatTimestamp(now + CANDIDATE_WINDOW_MS)],
+  );
+}
+
+export async function getTonightGames(
+  store: LocalStore,
+  isSyncEnabled: boolean,
+): Promise<TonightGames> {
+  const now = store.clock.getTime();
+  const { featuredGame, otherGames, staleGame } = selectTonightGames(
+    await listCandidates(store, now),
+    { now, deviceId: store.deviceId, isSyncEnabled },
+  );
+  return {
+    featuredGame: featuredGame && (await getGame(store, featuredGame.id)),
+    otherGames,
+    staleGame: staleGame && (await getGame(store, staleGame.id)),
+  };
+}

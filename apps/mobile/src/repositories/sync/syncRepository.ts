@@ -1,0 +1,100 @@
+import {
+  type PulledPage,
+  parsePayloads,
+  type SyncCounts,
+  type SyncRepository,
+} from "@shotstone/sync";
+
+import type { SqlReader, SqlValue, Transaction } from "../../db/database";
+import type { LocalStore } from "../store/localStore";
+import { getMetadata, setMetadata } from "../store/metadataRepository";
+import { mergeRecords } from "../store/saveRecords";
+import {
+  addRejectedPayloads,
+  clearRejectedPayloads,
+  listRejectedPayloads,
+  retainRejectedPayloads,
+} from "./rejectedRecordRepository";
+import {
+  listQueueEntries,
+  markAllRecordsUnlisted,
+  markRecordsListed,
+  queueUnlistedRecords,
+} from "./syncQueueRepository";
+
+const ACCOUNT_ID_KEY = "cloudAccountId";
+const CURSOR_KEY = "cloudCursor";
+
+export function createSyncRepository(store: LocalStore): SyncRepository {
+  const { database } = store;
+
+  function runStatement(sql: string, parameters?: SqlValue[]): Promise<void> {
+    return database.runTransaction((transaction) => transaction.runStatement(sql, parameters));
+  }
+
+  return {
+    getCounts: () => getCounts(database),
+
+    getAccountId: () => getMetadata(database, ACCOUNT_ID_KEY),
+    saveAccountId: (accountId) =>
+      database.runTransaction(async (transaction) => {
+        await setMetadata(transaction, ACCOUNT_ID_KEY, accountId);
+        await clearCursor(transaction);
+      }),
+
+    listQueueEntries: (limit) => listQueueEntries(database, limit),
+    removeQueueEntry: (sequence) =>
+      runStatement("DELETE FROM sync_queue WHERE sequence = ?", [sequence]),
+    markQueueEntryRefused: (sequence) =>
+      runStatement("UPDATE sync_queue SET is_refused = 1 WHERE sequence = ?", [sequence]),
+    clearRefusedMarks: () => runStatement("UPDATE sync_queue SET is_refused = 0 WHERE is_refused"),
+
+    getCursor: () => getMetadata(database, CURSOR_KEY),
+    clearCursor: () => database.runTransaction(clearCursor),
+    savePage: (page) => savePage(store, page),
+    reparseRejectedPayloads: () => reparseRejectedPayloads(store),
+  };
+}
+
+async function getCounts(reader: SqlReader): Promise<SyncCounts> {
+  const [counts] = await reader.queryRows<SyncCounts>(
+    `SELECT (SELECT count(*) FROM sync_queue) AS pendingCount,
+            (SELECT count(*) FROM sync_queue WHERE is_refused) AS refusedCount,
+            (SELECT count(*) FROM rejected_records) AS rejectedCount`,
+  );
+  if (!counts) throw new Error("The query for the sync counts returned no row");
+  return counts;
+}
+
+function clearCursor(transaction: Transaction): Promise<void> {
+  return transaction.runStatement("DELETE FROM metadata WHERE key = ?", [CURSOR_KEY]);
+}
+
+async function savePage(store: LocalStore, page: PulledPage): Promise<void> {
+  const changes = await store.database.runTransaction(async (transaction) => {
+    if (page.sinceCursor === null) {
+      await markAllRecordsUnlisted(transaction);
+      // The listing brings back each rejected payload that is still in the cloud.
+      await clearRejectedPayloads(transaction);
+    }
+    const changes = await mergeRecords(transaction, page.records);
+    await markRecordsListed(transaction, page.records);
+    await addRejectedPayloads(transaction, page.rejectedPayloads);
+    await setMetadata(transaction, CURSOR_KEY, page.cursor);
+    if (!page.hasMore) await queueUnlistedRecords(transaction);
+    return changes;
+  });
+  store.publishCommit(changes, "cloud");
+}
+
+async function reparseRejectedPayloads(store: LocalStore): Promise<void> {
+  const storedPayloads = await listRejectedPayloads(store.database);
+  const { records, rejectedPayloads } = await parsePayloads(storedPayloads);
+  if (records.length === 0) return;
+
+  const changes = await store.database.runTransaction(async (transaction) => {
+    await retainRejectedPayloads(transaction, rejectedPayloads);
+    return mergeRecords(transaction, records);
+  });
+  store.publishCommit(changes, "cloud");
+}
