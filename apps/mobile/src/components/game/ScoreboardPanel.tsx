@@ -19,7 +19,7 @@ export function ScoreboardPanel({ hasRings = true, children }: ScoreboardPanelPr
 }
 
 /** A faint house in the top right corner of its parent. */
-export function ScoreboardRings() {
+function ScoreboardRings() {
   return (
     <View aria-hidden className="absolute top-0 right-0">
       <Svg width={190} height={170}>
