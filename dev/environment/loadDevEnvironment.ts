@@ -34,13 +34,18 @@ function saveSession(session: DevSession): Promise<void> {
   return AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
 }
 
-function clearDatabase(database: Database): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+async function clearDatabase(database: Database): Promise<void> {
+  await database.runTransaction(async (transaction) => {
     const tables = await transaction.queryRows<{ name: string }>(
       "SELECT name FROM sqlite_schema WHERE type = 'table'",
     );
     for (const { name } of tables) await transaction.runScript(`DELETE FROM ${name}`);
   });
+  if (Platform.OS === "web") {
+    // A private window pays per file operation; with 4 KB pages, seeding 2,000 games takes minutes.
+    await database.queryRows("PRAGMA page_size = 65536");
+    await database.queryRows("VACUUM");
+  }
 }
 
 /** Continues the stored scenario, or starts over if `?scenario=` names another. */

@@ -15,7 +15,7 @@ import { playSampleGame, SAMPLE_WATCH_ID } from "./playSampleGame";
 import { createRandom, type Random } from "./random";
 import { listScheduledGames, type ScheduledGame } from "./sampleSchedule";
 
-const DEFAULT_SEED = 12;
+const DEFAULT_SEED = 20;
 const MAX_GAMES_IN_TWO_SEASONS = 110;
 
 const NOTES = [
@@ -44,6 +44,7 @@ function listTwoSeasons(now: number): ScheduledGame[] {
 
 function playScheduledGame(
   { startTime, competition }: ScheduledGame,
+  gameIndex: number,
   references: GameReferences,
   random: Random,
 ): SyncRecord[] {
@@ -52,7 +53,7 @@ function playScheduledGame(
   const details = {
     ...competition.details,
     ...references,
-    opponent: random.pickItem(competition.opponents),
+    opponent: competition.opponents[gameIndex % competition.opponents.length],
     sheet: random.pickItem(["A", "B", "C", "D"]),
     notes: random.getFraction() < 0.4 ? random.pickItem(NOTES) : null,
   };
@@ -86,13 +87,13 @@ export function createSampleHistory({
     return league.id;
   }
 
-  const gameRecords = schedule.reverse().flatMap((game) => {
+  const gameRecords = schedule.reverse().flatMap((game, index) => {
     const { leagueName } = game.competition;
     const references = {
       seasonId: getSeasonId(game),
       leagueId: leagueName && getLeagueId(leagueName),
     };
-    return playScheduledGame(game, references, random);
+    return playScheduledGame(game, index, references, random);
   });
   return [...seasonsByName.values(), ...leaguesByName.values(), ...gameRecords];
 }

@@ -45,6 +45,9 @@ const BONSPIEL_NAMES: Record<number, string> = {
   10: "Harvest Bonspiel",
 };
 
+const MARCH = 2;
+const OCTOBER = 9;
+const DECEMBER = 11;
 const SUNDAY = 0;
 const THURSDAY = 4;
 const SATURDAY = 6;
@@ -57,13 +60,16 @@ function createBonspiel(event: string): Competition {
   };
 }
 
-/** Returns the games of `day`, latest first. The ice is in from October to March. */
+/** Returns the games of `day`, latest first. */
 function listGamesOfDay(day: Dayjs): ScheduledGame[] {
   function scheduleGames(competition: Competition, hours: number[]): ScheduledGame[] {
     return hours.map((hour) => ({ startTime: day.hour(hour).valueOf(), competition }));
   }
 
-  if (day.month() > 2 && day.month() < 9) return [];
+  const isSummer = day.month() > MARCH && day.month() < OCTOBER;
+  const isHolidayBreak = day.month() === DECEMBER && day.date() > 21;
+  if (isSummer || isHolidayBreak) return [];
+
   const bonspielName = day.date() <= 7 && BONSPIEL_NAMES[day.month()];
   if (bonspielName && day.day() === SATURDAY)
     return scheduleGames(createBonspiel(bonspielName), [14, 9]);
