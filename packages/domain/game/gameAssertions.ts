@@ -2,10 +2,11 @@ import { type EndScore, findPointsError, MAX_END_POINTS } from "../end/endScore"
 import type { CommandContext } from "../record/recordVersion";
 import { GameCommandError } from "./gameCommandError";
 import { type GameRecord, MAX_PLANNED_ENDS, plannedEndsSchema } from "./gameRecord";
+import { isScoredOnOtherDevice } from "./reviseGame";
 
 /** A live game is changed only by the device that started it; a closed game by any device. */
 export function assertCanCorrect(game: GameRecord, context: CommandContext): void {
-  if (game.status === "live" && game.scoringDeviceId !== context.deviceId) {
+  if (isScoredOnOtherDevice(game, context)) {
     throw new GameCommandError(
       "notScoringDevice",
       `game ${game.id} is scored on device ${game.scoringDeviceId}, not ${context.deviceId}`,

@@ -3,7 +3,7 @@ import { createNextEnd } from "../end/endRecords";
 import type { EndScore } from "../end/endScore";
 import { saveGameDetails } from "../gameDetails/gameDetailsCommands";
 import { EMPTY_GAME_DETAILS } from "../gameDetails/gameDetailsRecord";
-import { type CommandContext, createRecordHeader, reviseRecord } from "../record/recordVersion";
+import { type CommandContext, createRecordHeader } from "../record/recordVersion";
 import type { SyncRecord } from "../record/syncRecord";
 import { formatTimestamp } from "../time/timestamp";
 import { assertCanCorrect, assertValidPlannedEnds } from "./gameAssertions";
@@ -12,6 +12,7 @@ import { getActivityState, getClosedEnds } from "./gameProgress";
 import type { GameRecord, GameSetup } from "./gameRecord";
 import { applyGameChanges, type GameRecords } from "./gameRecords";
 import { readGame } from "./readGame";
+import { isScoredOnOtherDevice, reviseGame } from "./reviseGame";
 
 export type PastGameInput = GameSetup & { startedAt: string; ends: EndScore[] };
 
@@ -61,7 +62,7 @@ export function updateGameSetup(
     gameFormat: changes.gameFormat ?? game.gameFormat,
   };
   assertValidPlannedEnds(setup.plannedEnds);
-  return [reviseRecord(game, setup, context)];
+  return [reviseGame(game, setup, context)];
 }
 
 /** Closes a live game. An idle game ends at its last activity, and any device may close it. */
@@ -70,8 +71,7 @@ export function finishGame(records: GameRecords, context: CommandContext): SyncR
   if (game.status !== "live") return [];
 
   const isIdle = getActivityState(game, context.now) !== "active";
-  const isScoringDevice = game.scoringDeviceId === context.deviceId;
-  if (!isScoringDevice && !isIdle) {
+  if (!isIdle && isScoredOnOtherDevice(records.game, context)) {
     throw new GameCommandError(
       "gameNotIdle",
       `game ${game.id} was active at ${game.lastActivityAt} on device ${game.scoringDeviceId}`,
@@ -83,18 +83,14 @@ export function finishGame(records: GameRecords, context: CommandContext): SyncR
     status: hasPlay ? "final" : "abandoned",
     endedAt: isIdle ? game.lastActivityAt : formatTimestamp(context.now),
   };
-  if (!isScoringDevice) {
-    // The smallest possible step, so that any unsent change from the scoring device wins.
-    changes.updatedAt = formatTimestamp(Date.parse(records.game.updatedAt) + 1);
-  }
-  return [reviseRecord(records.game, changes, context)];
+  return [reviseGame(records.game, changes, context)];
 }
 
 /** Ends and shots are kept, so a game that the scoring device later finishes comes back whole. */
 export function deleteGame(records: GameRecords, context: CommandContext): SyncRecord[] {
   if (records.game.deleted) return [];
   return [
-    reviseRecord(records.game, { deleted: true }, context),
+    reviseGame(records.game, { deleted: true }, context),
     { ...saveGameDetails(records, EMPTY_GAME_DETAILS, context), deleted: true },
   ];
 }

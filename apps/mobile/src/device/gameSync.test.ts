@@ -1,5 +1,5 @@
 import { HOUR_MS } from "@shotstone/domain";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { createFakeCloud } from "../../../../dev/fakeCloudStore";
 import { dropNotifications, openTestDevice } from "../../../../dev/testing/openTestDevice";
@@ -95,6 +95,48 @@ test("a game deleted during play and finished on the watch comes back whole", as
   await syncDevices();
 
   expect((await getGame(phone.store, gameId)).score).toEqual({ us: 4, them: 0 });
+});
+
+test("deleting a stale live copy keeps the game that the watch finished offline", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await syncDevices();
+  await playEnd(watch, gameId);
+  await finishGameAfter(watch, gameId, 2);
+  phone.store.clock.advanceTime(13 * HOUR_MS);
+
+  await saveGameCommand(phone.store, gameId, { type: "deleteGame" });
+  await syncDevices();
+
+  expect(await getGame(phone.store, gameId)).toMatchObject({ status: "final", score: { us: 2 } });
+});
+
+test("a live game deleted on the phone is deleted on the watch", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(watch.store, GAME_SETUP);
+  await syncDevices();
+
+  await saveGameCommand(phone.store, gameId, { type: "deleteGame" });
+  await syncDevices();
+
+  expect(await getGame(watch.store, gameId)).toBeNull();
+});
+
+test("a game deleted during its own upload is deleted on the other device", async () => {
+  const { watch, phone, syncDevices } = await setUpDevices();
+  const gameId = await saveStartedGame(phone.store, GAME_SETUP);
+  const { putRecord } = phone.cloudStore;
+  vi.spyOn(phone.cloudStore, "putRecord").mockImplementationOnce(async (record) => {
+    await saveGameCommand(phone.store, gameId, { type: "deleteGame" });
+    await putRecord(record);
+  });
+
+  await phone.service.pushChanges();
+  await syncDevices();
+
+  expect(await watch.listRecords()).toContainEqual(
+    expect.objectContaining({ id: gameId, deleted: true }),
+  );
 });
 
 test("a record dated 2099 stops nothing", async () => {

@@ -1,0 +1,19 @@
+import { type CommandContext, reviseRecord } from "../record/recordVersion";
+import type { GameRecord } from "./gameRecord";
+
+export function isScoredOnOtherDevice(game: GameRecord, context: CommandContext): boolean {
+  return game.status === "live" && game.scoringDeviceId !== context.deviceId;
+}
+
+/**
+ * Returns the next version of `game`. If another device is scoring it, `updatedAt` advances by only
+ * 1 ms, so that any change that the scoring device has not yet sent wins.
+ */
+export function reviseGame(
+  game: GameRecord,
+  changes: Partial<GameRecord>,
+  context: CommandContext,
+): GameRecord {
+  const now = isScoredOnOtherDevice(game, context) ? Date.parse(game.updatedAt) + 1 : context.now;
+  return reviseRecord(game, changes, { ...context, now });
+}
