@@ -37,6 +37,7 @@ export {
   RECORD_FORMAT_VERSION,
   textSchema,
 } from "./record/fieldSchemas";
+export { hasIdentity, type RecordIdentity } from "./record/recordIdentity";
 export * from "./record/recordVersion";
 export * from "./record/selectNewerRecords";
 export * from "./record/syncRecord";

@@ -6,7 +6,7 @@ import { readGame } from "../game/readGame";
 import { deleteLeague, saveLeague } from "../league/leagueCommands";
 import { deleteSeason, saveSeason } from "../season/seasonCommands";
 import { buildGameRecords } from "../testing/buildGame";
-import { createTestContext, TEST_START_TIME } from "../testing/createTestContext";
+import { createTestContext, OTHER_DEVICE_ID, TEST_START_TIME } from "../testing/createTestContext";
 import { HOUR_MS } from "../time/timestamp";
 import { planRestore } from "./planRestore";
 
@@ -108,4 +108,16 @@ test("a restored record is newer than its tombstone even if the clock is behind"
   const [{ record }] = planRestore([SEASON], [tombstone], CONTEXT);
 
   expect(record.updatedAt).toBe("2027-03-01T00:00:00.001Z");
+});
+
+test("a restored live game does not supersede a finish that its scoring device has yet to send", () => {
+  const context = createTestContext({ deviceId: OTHER_DEVICE_ID });
+  const backup = buildGameRecords({ ...GAME_OPTIONS, isFinished: false, context });
+  const stored = applyCommands(backup, { type: "deleteGame" });
+
+  expect(restoreGame(backup, stored).game.updatedAt).toBe("2027-01-08T01:00:00.002Z");
+});
+
+test("a season with the id of a stored game does not replace the game", () => {
+  expect(planRestore([{ ...SEASON, id: GAME.game.id }], [GAME.game], CONTEXT)).toEqual([]);
 });

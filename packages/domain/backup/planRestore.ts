@@ -1,3 +1,5 @@
+import { reviseGame } from "../game/reviseGame";
+import { getRecordIdentity, hasIdentity } from "../record/recordIdentity";
 import {
   type CommandContext,
   createRecordHeader,
@@ -21,7 +23,7 @@ function undeleteRecord(
   tombstone: SyncRecord,
   context: CommandContext,
 ): SyncRecord {
-  if (tombstone.recordType === "game") return reviseRecord(tombstone, { deleted: false }, context);
+  if (tombstone.recordType === "game") return reviseGame(tombstone, { deleted: false }, context);
   if ("name" in tombstone && "name" in backupRecord) {
     return reviseRecord(tombstone, { deleted: false, name: backupRecord.name }, context);
   }
@@ -35,6 +37,7 @@ function planChange(
   context: CommandContext,
 ): RestoreChange | null {
   if (!storedRecord) return { action: "add", record };
+  if (!hasIdentity(record, getRecordIdentity(storedRecord))) return null;
 
   const isBackupNewer = isNewerVersion(record, storedRecord);
   if (!isDeletion(storedRecord)) return isBackupNewer ? { action: "update", record } : null;

@@ -2,6 +2,7 @@ import {
   type GameRecords,
   getRecordGameId,
   groupRecordsByGame,
+  type RecordIdentity,
   type RecordOfType,
   type RecordType,
   type RecordVersion,
@@ -56,9 +57,10 @@ export async function loadGameRecords(
 export async function loadRecordVersions(
   reader: SqlReader,
   ids: string[],
-): Promise<Map<string, RecordVersion>> {
-  const rows = await reader.queryRows<RecordVersion & { id: string }>(
-    `SELECT id, updated_at AS updatedAt, device_id AS deviceId
+): Promise<Map<string, RecordVersion & RecordIdentity>> {
+  const rows = await reader.queryRows<RecordVersion & RecordIdentity & { id: string }>(
+    `SELECT id, updated_at AS updatedAt, device_id AS deviceId,
+            record_type AS recordType, game_id AS gameId
      FROM records WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );

@@ -1,6 +1,7 @@
 import {
   type CommandContext,
   getRecordGameId,
+  hasIdentity,
   type SyncRecord,
   selectNewerRecords,
 } from "@shotstone/domain";
@@ -79,5 +80,9 @@ export async function mergeRecords(
 ): Promise<StoreChanges> {
   const ids = records.map((record) => record.id);
   const storedVersions = await loadRecordVersions(transaction, ids);
-  return storeRecords(transaction, selectNewerRecords(records, storedVersions));
+  const candidates = records.filter((record) => {
+    const storedVersion = storedVersions.get(record.id);
+    return !storedVersion || hasIdentity(record, storedVersion);
+  });
+  return storeRecords(transaction, selectNewerRecords(candidates, storedVersions));
 }
