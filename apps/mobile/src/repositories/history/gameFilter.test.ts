@@ -32,6 +32,9 @@ describe("search", () => {
     ["reads _ as text", "_", ["hack_attack 🥌"]],
     ["matches an emoji", "🥌", ["hack_attack 🥌"]],
     ["matches right-to-left text", "الصقور", ["hack_attack 🥌"]],
+    ["ignores a pasted direction mark", "\u200fالصقور", ["hack_attack 🥌"]],
+    ["reads a NUL as a space", "ice\0harvest", ["Bélanger"]],
+    ["takes a word that is repeated 2,000 times", "ice ".repeat(2_000), ["Bélanger"]],
   ])("%s", async (_name, search, expected) => {
     expect(await listOpponents(games, { search })).toEqual(expected);
   });
