@@ -1,5 +1,7 @@
 import dayjs from "dayjs";
 
+import { formatTimestamp } from "./timestamp";
+
 /** Returns the `YYYY-MM` month of `timestamp` in the device's time zone. */
 export function getLocalMonth(timestamp: string): string {
   return dayjs(timestamp).format("YYYY-MM");
@@ -8,5 +10,6 @@ export function getLocalMonth(timestamp: string): string {
 /** Returns the first timestamp of the local `month` and that of the next month. */
 export function getMonthBounds(month: string): { start: string; end: string } {
   const start = dayjs(month);
-  return { start: start.toISOString(), end: start.add(1, "month").startOf("month").toISOString() };
+  const end = start.add(1, "month").startOf("month");
+  return { start: formatTimestamp(start.valueOf()), end: formatTimestamp(end.valueOf()) };
 }
