@@ -69,3 +69,9 @@ test("with sync off, another device's game is not featured", () => {
     selectGames([buildSummary("live", { status: "live" })], { isSyncEnabled: false }).featuredGame,
   ).toBeNull();
 });
+
+test("with sync off, another device's forgotten game is still reported as stale", () => {
+  const games = [buildSummary("restored", { status: "live", hoursAgo: 12 })];
+
+  expect(selectGames(games, { isSyncEnabled: false }).staleGame).toMatchObject({ id: "restored" });
+});

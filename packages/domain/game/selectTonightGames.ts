@@ -12,11 +12,18 @@ type TonightSelection = {
   staleGame: GameSummary | null;
 };
 
+function isStaleGame({ status, finishedAt }: GameSummary, now: number): boolean {
+  return status === "live" && getActivityState({ lastActivityAt: finishedAt }, now) === "stale";
+}
+
 /** Chooses what Tonight shows from `candidates`, which are ordered newest first. */
 export function selectTonightGames(
   candidates: GameSummary[],
   { now, deviceId, isSyncEnabled }: TonightContext,
 ): TonightSelection {
+  // Found among all candidates, because a live game restored from another phone is in no list.
+  const staleGame = candidates.find((game) => isStaleGame(game, now)) ?? null;
+
   // With sync off, another device's game cannot be followed, and showing it would mislead.
   const games = candidates.filter((game) => isSyncEnabled || game.scoringDeviceId === deviceId);
   const liveGames = games.filter((game) => game.status === "live");
@@ -25,14 +32,11 @@ export function selectTonightGames(
     liveGames.find((game) => game.scoringDeviceId === deviceId) ??
     liveGames[0] ??
     games.find((game) => now - Date.parse(game.finishedAt) < RESULT_DISPLAY_DURATION_MS);
-  if (!featuredGame) return { featuredGame: null, otherGames: [], staleGame: null };
+  if (!featuredGame) return { featuredGame: null, otherGames: [], staleGame };
 
   const dates = [getLocalDate(featuredGame.startedAt), getLocalDate(now)];
   const otherGames = games
     .filter((game) => game !== featuredGame)
     .filter((game) => game.status === "live" || dates.includes(getLocalDate(game.startedAt)));
-  const staleGame = liveGames.find(
-    (game) => getActivityState({ lastActivityAt: game.finishedAt }, now) === "stale",
-  );
-  return { featuredGame, otherGames, staleGame: staleGame ?? null };
+  return { featuredGame, otherGames, staleGame };
 }

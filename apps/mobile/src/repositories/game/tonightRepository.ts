@@ -22,11 +22,14 @@ export type TonightGames = {
 const CANDIDATE_WINDOW_MS = 48 * HOUR_MS;
 
 function listCandidates(store: LocalStore, now: number): Promise<GameSummary[]> {
+  const earliestStart = formatTimestamp(now - CANDIDATE_WINDOW_MS);
+  const latestStart = formatTimestamp(now + CANDIDATE_WINDOW_MS);
   return store.database.queryRows<GameSummary>(
     `SELECT ${GAME_SUMMARY_SELECTION} FROM game_summaries
-     WHERE status = 'live' OR (status = 'final' AND started_at BETWEEN ? AND ?)
+     WHERE (status = 'final' AND started_at BETWEEN ? AND ?)
+        OR (status = 'live' AND (started_at <= ? OR scoring_device_id = ?))
      ORDER BY started_at DESC, id DESC`,
-    [formatTimestamp(now - CANDIDATE_WINDOW_MS), formatTimestamp(now + CANDIDATE_WINDOW_MS)],
+    [earliestStart, latestStart, latestStart, store.deviceId],
   );
 }
 
