@@ -1,6 +1,7 @@
 import { createSyncService, createSyncStateStorage, type SyncService } from "@shotstone/sync";
 import type { QueryClient } from "@tanstack/react-query";
 
+import type { Database } from "../db/database";
 import { createQueryClient, invalidateChangedQueries } from "../queries/queryClient";
 import { createLocalStore, type LocalStore } from "../repositories/store/localStore";
 import { createSyncRepository } from "../repositories/sync/syncRepository";
@@ -11,14 +12,9 @@ const SYNC_STATE_KEY = "syncState";
 /** One running installation. */
 export type Device = { store: LocalStore; syncService: SyncService; queryClient: QueryClient };
 
-/** Opens the database and connects its commits to the queries and to sync. Makes no cloud call. */
-export async function openDevice(services: DeviceServices): Promise<Device> {
+async function createDevice(database: Database, services: DeviceServices): Promise<Device> {
   const { clock, cloudStore, createId, keyValueStorage } = services;
-  const store = await createLocalStore({
-    database: await services.openDatabase(),
-    clock,
-    createId,
-  });
+  const store = await createLocalStore({ database, clock, createId });
   const queryClient = createQueryClient();
   const syncService = await createSyncService({
     cloudStore,
@@ -37,4 +33,16 @@ export async function openDevice(services: DeviceServices): Promise<Device> {
   reportSyncEnabled();
   syncService.subscribe(reportSyncEnabled);
   return { store, syncService, queryClient };
+}
+
+/** Opens the database and connects its commits to the queries and to sync. Makes no cloud call. */
+export async function openDevice(services: DeviceServices): Promise<Device> {
+  const database = await services.openDatabase();
+  try {
+    return await createDevice(database, services);
+  } catch (error) {
+    // expo-sqlite reuses an open connection, so a retry would otherwise get the one that failed.
+    await database.close();
+    throw error;
+  }
 }
