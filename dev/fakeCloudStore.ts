@@ -1,5 +1,5 @@
 import type { SyncRecord } from "@shotstone/domain";
-import { CloudError, type CloudStore } from "@shotstone/sync";
+import { CloudError, type CloudStore, createEmitter } from "@shotstone/sync";
 
 import { createFakeChangeLog, type FakeChangeLog } from "./fakeChangeLog";
 
@@ -43,9 +43,9 @@ interface FakeCloudOptions {
 export function createFakeCloud(options: FakeCloudOptions = {}): FakeCloud {
   const { initialRecords = [], pageSize = 1_000 } = options;
   const logsByAccountId = new Map<string, FakeChangeLog>();
-  const conditionListeners = new Set<() => void>();
-  const recordListeners = new Set<(record: SyncRecord, accountId: string) => void>();
-  const changeSubscriptions = new Set<{ deviceName: string; listener: () => void }>();
+  const conditionsEmitter = createEmitter();
+  const recordEmitter = createEmitter<[record: SyncRecord, accountId: string]>();
+  const notificationEmitter = createEmitter<[isRecipient: (deviceName: string) => boolean]>();
   let conditions: FakeCloudConditions = {
     failure: null,
     retryAfterMs: 0,
@@ -65,18 +65,11 @@ export function createFakeCloud(options: FakeCloudOptions = {}): FakeCloud {
   function setConditions(changes: Partial<FakeCloudConditions>): void {
     const { accountId, offlineDeviceNames } = conditions;
     conditions = { ...conditions, ...changes };
-    for (const listener of conditionListeners) listener();
+    conditionsEmitter.emit();
     // Like iCloud, this notifies a device when it reconnects and when its account changes.
-    notifyDevices(
+    notificationEmitter.emit(
       (name) => offlineDeviceNames.includes(name) || accountId !== conditions.accountId,
     );
-  }
-
-  function notifyDevices(isRecipient: (deviceName: string) => boolean): void {
-    for (const { deviceName, listener } of changeSubscriptions) {
-      const isOnline = !conditions.offlineDeviceNames.includes(deviceName);
-      if (isOnline && isRecipient(deviceName)) listener();
-    }
   }
 
   /** Applies the conditions to one request and returns the account that it was sent for. */
@@ -99,8 +92,8 @@ export function createFakeCloud(options: FakeCloudOptions = {}): FakeCloud {
       throw new CloudError("recordRefused", `refusedRecordIds includes "${record.id}"`);
     }
     if (!getLog(accountId).appendRecord(record)) return;
-    for (const listener of recordListeners) listener(record, accountId);
-    notifyDevices((deviceName) => deviceName !== writerName);
+    recordEmitter.emit(record, accountId);
+    notificationEmitter.emit((deviceName) => deviceName !== writerName);
   }
 
   function createStore(deviceName: string): FakeCloudStore {
@@ -138,7 +131,10 @@ export function createFakeCloud(options: FakeCloudOptions = {}): FakeCloud {
 
       subscribeToChanges(listener) {
         callCounts.subscribeToChanges += 1;
-        return addSubscriber(changeSubscriptions, { deviceName, listener });
+        return notificationEmitter.subscribe((isRecipient) => {
+          const isOnline = !conditions.offlineDeviceNames.includes(deviceName);
+          if (isOnline && isRecipient(deviceName)) listener();
+        });
       },
     };
   }
@@ -147,20 +143,10 @@ export function createFakeCloud(options: FakeCloudOptions = {}): FakeCloud {
     createStore,
     getConditions: () => conditions,
     setConditions,
-    subscribeToConditions: (listener) => addSubscriber(conditionListeners, listener),
-    subscribeToRecords: (listener) => addSubscriber(recordListeners, listener),
+    subscribeToConditions: conditionsEmitter.subscribe,
+    subscribeToRecords: recordEmitter.subscribe,
     getRecords: (accountId = DEFAULT_ACCOUNT_ID) => getLog(accountId).getRecords(),
     addRawPayload: (payload) => getLog(DEFAULT_ACCOUNT_ID).appendPayload(payload),
     deleteContent: () => logsByAccountId.clear(),
-  };
-}
-
-function addSubscriber<Subscriber>(
-  subscribers: Set<Subscriber>,
-  subscriber: Subscriber,
-): () => void {
-  subscribers.add(subscriber);
-  return () => {
-    subscribers.delete(subscriber);
   };
 }

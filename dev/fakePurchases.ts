@@ -1,4 +1,5 @@
 import type { PurchaseOutcome, Purchases } from "@shotstone/mobile/src/services/appServices";
+import { createEmitter } from "@shotstone/sync";
 
 export type FakePurchaseState = {
   isUnlocked: boolean;
@@ -17,7 +18,7 @@ export interface FakePurchases extends Purchases {
 }
 
 export function createFakePurchases(initialState: Partial<FakePurchaseState> = {}): FakePurchases {
-  const listeners = new Set<() => void>();
+  const changeEmitter = createEmitter();
   let state: FakePurchaseState = {
     isUnlocked: true,
     outcome: "purchased",
@@ -29,7 +30,7 @@ export function createFakePurchases(initialState: Partial<FakePurchaseState> = {
 
   function setState(changes: Partial<FakePurchaseState>): void {
     state = { ...state, ...changes };
-    for (const listener of listeners) listener();
+    changeEmitter.emit();
   }
 
   function assertOnline(): void {
@@ -69,11 +70,6 @@ export function createFakePurchases(initialState: Partial<FakePurchaseState> = {
       return state.isUnlocked;
     },
 
-    subscribeToChanges(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribeToChanges: changeEmitter.subscribe,
   };
 }

@@ -1,6 +1,7 @@
 import type { SyncRecord } from "@shotstone/domain";
 import type { Database } from "@shotstone/mobile/src/db/database";
-import type { DeviceServices, KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+import type { DeviceServices } from "@shotstone/mobile/src/services/appServices";
+import type { KeyValueStorage } from "@shotstone/sync";
 
 import type { FakeCloud, FakeCloudStore } from "../fakeCloudStore";
 import type { FakePurchases } from "../fakePurchases";

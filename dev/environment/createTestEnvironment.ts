@@ -1,10 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import type {
-  AppServices,
-  KeyValueStorage,
-  TextFile,
-} from "@shotstone/mobile/src/services/appServices";
+import type { AppServices, TextFile } from "@shotstone/mobile/src/services/appServices";
+import type { KeyValueStorage } from "@shotstone/sync";
 
 import { createFakeClock, type FakeClock } from "../fakeClock";
 import { openSqlJsDatabase } from "../sqlJsDatabase";

@@ -1,5 +1,5 @@
 import type { SyncRecord } from "@shotstone/domain";
-import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+import type { KeyValueStorage } from "@shotstone/sync";
 
 import { createFakeCloud, DEFAULT_ACCOUNT_ID, type FakeCloud } from "../fakeCloudStore";
 import { createFakePurchases, type FakePurchases } from "../fakePurchases";

@@ -3,7 +3,7 @@ import { useFailedWriteToast } from "@shotstone/mobile/src/components/app/useFai
 import { useDevice } from "@shotstone/mobile/src/device/DeviceProvider";
 import { useGame, useTonightGames } from "@shotstone/mobile/src/queries/gameQueries";
 import { useWatchSettings } from "@shotstone/mobile/src/queries/profileQueries";
-import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+import type { KeyValueStorage } from "@shotstone/sync";
 
 import { LiveGamePages } from "./game/LiveGamePages";
 import { HomePage } from "./home/HomePage";

@@ -14,7 +14,7 @@ import {
   updateWatchSettings,
 } from "@shotstone/mobile/src/repositories/shared/profileRepository";
 import type { LocalStore } from "@shotstone/mobile/src/repositories/store/localStore";
-import type { KeyValueStorage } from "@shotstone/mobile/src/services/appServices";
+import type { KeyValueStorage } from "@shotstone/sync";
 import {
   type UseMutationResult,
   type UseQueryResult,

@@ -21,7 +21,7 @@ export * from "./gameDetails/gameDetailsDraft";
 export * from "./gameDetails/gameDetailsRecord";
 export * from "./gameDetails/resolveGameReferences";
 export * from "./insights/cardFilter";
-export * from "./insights/gameGroups";
+export * from "./insights/gameSplits";
 export * from "./insights/practiceFocus";
 export * from "./insights/seasonChange";
 export * from "./insights/shootingTrend";

@@ -8,4 +8,10 @@ export { parsePayloads } from "./service/parsePayloads";
 export type { PulledPage, QueueEntry, SyncCounts, SyncRepository } from "./service/syncRepository";
 export type { SyncService } from "./service/syncService";
 export type { SavedSyncState, SyncCause, SyncState } from "./state/syncState";
-export { createSyncStateStorage, type SyncStateStorage } from "./state/syncStateStorage";
+export {
+  createSyncStateStorage,
+  type KeyValueStorage,
+  type SyncStateStorage,
+} from "./state/syncStateStorage";
+export { createEmitter } from "./util/createEmitter";
+export { mapInBatches, type ProgressListener } from "./util/mapInBatches";

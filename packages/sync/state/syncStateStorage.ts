@@ -7,8 +7,8 @@ export interface SyncStateStorage {
   saveState(state: SavedSyncState): Promise<void>;
 }
 
-/** The part of AsyncStorage's interface that is needed here. */
-interface KeyValueStorage {
+/** The part of AsyncStorage that the app uses. */
+export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
 }

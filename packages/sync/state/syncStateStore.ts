@@ -1,4 +1,5 @@
 import type { SyncCounts } from "../service/syncRepository";
+import { createEmitter } from "../util/createEmitter";
 import { getSyncStatus, type SyncState } from "./syncState";
 import type { SyncStateStorage } from "./syncStateStorage";
 
@@ -15,7 +16,7 @@ export async function loadSyncStateStore(
   storage: SyncStateStorage,
   counts: SyncCounts,
 ): Promise<SyncStateStore> {
-  const listeners = new Set<() => void>();
+  const changeEmitter = createEmitter();
   const savedState = await storage.loadState();
   let state: SyncState = {
     ...savedState,
@@ -29,18 +30,13 @@ export async function loadSyncStateStore(
     if (!hasDifferences(state, changes)) return;
     const nextState = { ...state, ...changes };
     state = { ...nextState, status: getSyncStatus(nextState.cause) };
-    for (const listener of listeners) listener();
+    changeEmitter.emit();
   }
 
   return {
     getState: () => state,
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: changeEmitter.subscribe,
 
     updateState(changes) {
       const { enabled, lastSyncAt, cause } = { ...state, ...changes };

@@ -1,15 +1,9 @@
 import type { Clock } from "@shotstone/domain";
-import type { CloudStore } from "@shotstone/sync";
+import type { CloudStore, KeyValueStorage } from "@shotstone/sync";
 import type { ComponentType } from "react";
 import type { View } from "react-native";
 
 import type { Database } from "../db/database";
-
-/** The part of AsyncStorage that the app uses. */
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-}
 
 /** "pending" waits for someone's approval, such as a parent's. A failed purchase rejects. */
 export type PurchaseOutcome = "purchased" | "pending" | "cancelled";

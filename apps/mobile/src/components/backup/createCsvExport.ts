@@ -1,24 +1,20 @@
 import {
+  assignSeasonAndLeague,
   type Game,
   type GameRecords,
   readGame,
-  resolveGameReferences,
   type SeasonsAndLeagues,
 } from "@shotstone/domain";
+import type { ProgressListener } from "@shotstone/sync";
 
 import { mapStoredGames } from "../../repositories/backup/storedGameRepository";
 import { loadSeasonsAndLeagues } from "../../repositories/store/loadSeasonsAndLeagues";
 import type { LocalStore } from "../../repositories/store/localStore";
-import type { ProgressListener } from "../../repositories/store/mapInBatches";
 import type { CsvTable, ExportedGame } from "./csvTables";
 import { formatCsvRow, joinCsvRows } from "./formatCsv";
 
 function addReferenceNames(game: Game, seasonsAndLeagues: SeasonsAndLeagues): ExportedGame {
-  const { seasonId, leagueId } = resolveGameReferences(
-    game.startedAt,
-    game.hasDetails ? game.details : null,
-    seasonsAndLeagues,
-  );
+  const { seasonId, leagueId } = assignSeasonAndLeague(game, seasonsAndLeagues).details;
   return {
     game,
     seasonName: seasonsAndLeagues.seasons.find(({ id }) => id === seasonId)?.name ?? null,

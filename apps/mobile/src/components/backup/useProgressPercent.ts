@@ -1,6 +1,5 @@
+import type { ProgressListener } from "@shotstone/sync";
 import { useState } from "react";
-
-import type { ProgressListener } from "../../repositories/store/mapInBatches";
 
 /** Holds a task's progress as a whole percentage, which limits the task to 100 renders. */
 export function useProgressPercent(): { percent: number; setProgress: ProgressListener } {

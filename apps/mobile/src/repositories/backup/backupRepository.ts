@@ -4,9 +4,9 @@ import {
   selectBackupRecords,
   serializeBackupRecords,
 } from "@shotstone/domain";
+import type { ProgressListener } from "@shotstone/sync";
 
 import type { LocalStore } from "../store/localStore";
-import type { ProgressListener } from "../store/mapInBatches";
 import { listSharedRecords } from "../store/recordRepository";
 import { mapStoredGames } from "./storedGameRepository";
 

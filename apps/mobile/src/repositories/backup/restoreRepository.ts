@@ -10,13 +10,14 @@ import {
   selectNewerRecords,
   summarizeRestore,
 } from "@shotstone/domain";
+import { mapInBatches, type ProgressListener } from "@shotstone/sync";
 
 import type { SqlReader } from "../../db/database";
 import type { PickedFile } from "../../services/appServices";
-import type { LocalStore } from "../store/localStore";
-import { mapInBatches, type ProgressListener, splitProgress } from "../store/mapInBatches";
+import { createCommandContext, type LocalStore } from "../store/localStore";
 import { loadRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
+import { splitProgress } from "./splitProgress";
 
 /** A valid backup, and what restoring it would write. */
 export type RestorePreview = {
@@ -59,7 +60,7 @@ async function planChanges(
 
 /** Writes nothing. Rejects with a `BackupError` if `file` is not a valid backup. */
 export async function previewRestore(
-  { database, clock, deviceId, createId }: LocalStore,
+  store: LocalStore,
   file: PickedFile,
   onProgress?: ProgressListener,
 ): Promise<RestorePreview> {
@@ -68,8 +69,8 @@ export async function previewRestore(
 
   const [onValidationProgress, onPlanningProgress] = splitProgress(onProgress, VALIDATION_FRACTION);
   const records = await parseRecords(values, onValidationProgress);
-  const context = { now: clock.getTime(), deviceId, createId };
-  const changes = await planChanges(database, records, context, onPlanningProgress);
+  const context = createCommandContext(store);
+  const changes = await planChanges(store.database, records, context, onPlanningProgress);
   return { fileName: file.fileName, createdAt, records, summary: summarizeRestore(changes) };
 }
 

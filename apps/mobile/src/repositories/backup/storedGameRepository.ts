@@ -1,7 +1,7 @@
 import type { GameRecords } from "@shotstone/domain";
+import { mapInBatches, type ProgressListener } from "@shotstone/sync";
 
 import type { SqlReader } from "../../db/database";
-import { mapInBatches, type ProgressListener } from "../store/mapInBatches";
 import { loadGameRecords } from "../store/recordRepository";
 
 const GAMES_PER_BATCH = 20;

@@ -2,7 +2,6 @@ import {
   createGameDetailsDraft,
   formatTimestamp,
   type Game,
-  GameCommandError,
   type GameDetails,
   type GameDetailsDraft,
   type GameSummary,
@@ -12,12 +11,11 @@ import {
   selectDetailsChanges,
 } from "@shotstone/domain";
 
+import { listGameSummaries } from "../history/gameSummaryRepository";
 import { getProfile } from "../shared/profileRepository";
-import { GAME_SUMMARY_SELECTION } from "../store/gameSummaryColumns";
 import type { LocalStore } from "../store/localStore";
-import { loadGameRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
-import { getGame } from "./gameRepository";
+import { getGame, requireGameRecords } from "./gameRepository";
 
 /** The length of the day on which daylight saving ends. */
 const MAX_DAY_DURATION_MS = 25 * HOUR_MS;
@@ -25,11 +23,10 @@ const MAX_DAY_DURATION_MS = 25 * HOUR_MS;
 export type GameWithDraft = { game: Game; draft: GameDetailsDraft };
 
 function listPrecedingGames(store: LocalStore, { startedAt }: Game): Promise<GameSummary[]> {
-  return store.database.queryRows<GameSummary>(
-    `SELECT ${GAME_SUMMARY_SELECTION} FROM game_summaries
-     WHERE status IN ('live', 'final') AND started_at BETWEEN ? AND ? ORDER BY started_at DESC`,
-    [formatTimestamp(Date.parse(startedAt) - MAX_DAY_DURATION_MS), startedAt],
-  );
+  return listGameSummaries(store, {
+    sql: "status IN ('live', 'final') AND started_at BETWEEN ? AND ?",
+    parameters: [formatTimestamp(Date.parse(startedAt) - MAX_DAY_DURATION_MS), startedAt],
+  });
 }
 
 /** Returns null for a game that is unknown or deleted. */
@@ -53,8 +50,7 @@ export async function saveDetailsDraft(
   submitted: GameDetails,
 ): Promise<void> {
   await saveRecords(store, async (transaction, context) => {
-    const [records] = await loadGameRecords(transaction, [gameId]);
-    if (!records) throw new GameCommandError("gameNotFound", `game ${gameId} is not stored`);
+    const records = await requireGameRecords(transaction, gameId);
 
     const details = selectDetailsChanges(draft, submitted, readGame(records));
     // A new version with no change could still overwrite an edit that another device has yet to send.

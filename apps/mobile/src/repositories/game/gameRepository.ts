@@ -1,5 +1,6 @@
 import {
   addPastGame,
+  assignSeasonAndLeague,
   type CommandContext,
   flattenGameRecords,
   type Game,
@@ -9,12 +10,12 @@ import {
   type GameSetup,
   type PastGameInput,
   readGame,
-  resolveGameReferences,
   runGameCommand,
   type SyncRecord,
   startGame,
 } from "@shotstone/domain";
 
+import type { SqlReader } from "../../db/database";
 import { loadSeasonsAndLeagues } from "../store/loadSeasonsAndLeagues";
 import type { LocalStore } from "../store/localStore";
 import { loadGameRecords } from "../store/recordRepository";
@@ -25,13 +26,7 @@ export async function getGame(store: LocalStore, gameId: string): Promise<Game |
   const [records] = await loadGameRecords(store.database, [gameId]);
   if (!records || records.game.deleted) return null;
 
-  const game = readGame(records);
-  const references = resolveGameReferences(
-    game.startedAt,
-    game.hasDetails ? game.details : null,
-    await loadSeasonsAndLeagues(store.database),
-  );
-  return { ...game, details: { ...game.details, ...references } };
+  return assignSeasonAndLeague(readGame(records), await loadSeasonsAndLeagues(store.database));
 }
 
 async function saveNewGame(
@@ -54,15 +49,19 @@ export function savePastGame(store: LocalStore, input: PastGameInput): Promise<s
   return saveNewGame(store, (context) => addPastGame(input, context));
 }
 
+export async function requireGameRecords(reader: SqlReader, gameId: string): Promise<GameRecords> {
+  const [records] = await loadGameRecords(reader, [gameId]);
+  if (!records) throw new GameCommandError("gameNotFound", `game ${gameId} is not stored`);
+  return records;
+}
+
 /** Runs `command` on the stored game, not on what a screen last saw, and returns what it changed. */
 export function saveGameCommand(
   store: LocalStore,
   gameId: string,
   command: GameCommand,
 ): Promise<SyncRecord[]> {
-  return saveRecords(store, async (transaction, context) => {
-    const [records] = await loadGameRecords(transaction, [gameId]);
-    if (!records) throw new GameCommandError("gameNotFound", `game ${gameId} is not stored`);
-    return runGameCommand(records, command, context);
-  });
+  return saveRecords(store, async (transaction, context) =>
+    runGameCommand(await requireGameRecords(transaction, gameId), command, context),
+  );
 }

@@ -6,7 +6,7 @@ import {
   selectTonightGames,
 } from "@shotstone/domain";
 
-import { GAME_SUMMARY_SELECTION } from "../store/gameSummaryColumns";
+import { listGameSummaries } from "../history/gameSummaryRepository";
 import type { LocalStore } from "../store/localStore";
 import { getGame } from "./gameRepository";
 
@@ -24,13 +24,11 @@ const CANDIDATE_WINDOW_MS = 48 * HOUR_MS;
 function listCandidates(store: LocalStore, now: number): Promise<GameSummary[]> {
   const earliestStart = formatTimestamp(now - CANDIDATE_WINDOW_MS);
   const latestStart = formatTimestamp(now + CANDIDATE_WINDOW_MS);
-  return store.database.queryRows<GameSummary>(
-    `SELECT ${GAME_SUMMARY_SELECTION} FROM game_summaries
-     WHERE (status = 'final' AND started_at BETWEEN ? AND ?)
-        OR (status = 'live' AND (started_at <= ? OR scoring_device_id = ?))
-     ORDER BY started_at DESC, id DESC`,
-    [earliestStart, latestStart, latestStart, store.deviceId],
-  );
+  return listGameSummaries(store, {
+    sql: `(status = 'final' AND started_at BETWEEN ? AND ?)
+          OR (status = 'live' AND (started_at <= ? OR scoring_device_id = ?))`,
+    parameters: [earliestStart, latestStart, latestStart, store.deviceId],
+  });
 }
 
 export async function getTonightGames(

@@ -1,7 +1,7 @@
 import {
   type CardFilter,
-  type GameGroup,
   type GameReferences,
+  type GameTotals,
   SHOT_TYPES,
   type TrendGame,
 } from "@shotstone/domain";
@@ -15,9 +15,9 @@ const POINTS_SQL = SHOT_TYPES.map((type) => getColumnName(`${type}Points`)).join
 
 type TrendRow = [startedAt: string, shotCount: number, points: number];
 
-export function listGameGroups(store: LocalStore, filter: GameReferences): Promise<GameGroup[]> {
+export function listGameTotals(store: LocalStore, filter: GameReferences): Promise<GameTotals[]> {
   const { sql, parameters } = buildGameCondition(filter);
-  return store.database.queryRows<GameGroup>(
+  return store.database.queryRows<GameTotals>(
     `SELECT game_format AS gameFormat, position, hammer_first_end AS hammerFirstEnd,
             ${GAME_COUNT_SUMS}
      FROM game_totals WHERE ${sql} GROUP BY game_format, position, hammer_first_end`,

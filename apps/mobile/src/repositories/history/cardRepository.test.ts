@@ -13,7 +13,7 @@ import { describe, expect, test } from "vitest";
 
 import { saveGameCommand } from "../game/gameRepository";
 import { saveRecords } from "../store/saveRecords";
-import { listGameGroups } from "./cardAggregates";
+import { listGameTotals } from "./cardAggregates";
 import { getCard } from "./cardRepository";
 import { sumGames } from "./gameSummaryRepository";
 
@@ -180,7 +180,7 @@ describe("the stored totals", () => {
 
     for (const seasonId of [null, SEASON.id, PREVIOUS_SEASON.id]) {
       const filter = { ...ALL_TIME_FILTER, seasonId };
-      const totals = sumGameCounts(await listGameGroups(store, filter));
+      const totals = sumGameCounts(await listGameTotals(store, filter));
       expect(totals).toEqual(await sumGames(store, filter));
     }
   });

@@ -23,7 +23,7 @@ import {
 import { getProfile } from "../shared/profileRepository";
 import { loadSeasonsAndLeagues } from "../store/loadSeasonsAndLeagues";
 import type { LocalStore } from "../store/localStore";
-import { listGameGroups, listTrendGames } from "./cardAggregates";
+import { listGameTotals, listTrendGames } from "./cardAggregates";
 import { listLatestGames, sumGames } from "./gameSummaryRepository";
 
 const LATEST_GAME_COUNT = 5;
@@ -72,13 +72,15 @@ export async function getCard(
   const league = seasonsAndLeagues.leagues.find(({ id }) => id === selection.leagueId);
   const references = { seasonId: season?.id ?? null, leagueId: league?.id ?? null };
 
-  const allGroups = await listGameGroups(store, references);
-  const formatOptions = listFormatOptions(allGroups);
+  const totalsOfAllFormats = await listGameTotals(store, references);
+  const formatOptions = listFormatOptions(totalsOfAllFormats);
   const gameFormat = formatOptions.find((format) => format === selection.gameFormat) ?? null;
-  const groups = allGroups.filter((group) => !gameFormat || group.gameFormat === gameFormat);
+  const totalsList = totalsOfAllFormats.filter(
+    (totals) => !gameFormat || totals.gameFormat === gameFormat,
+  );
 
   const filter = { ...references, gameFormat };
-  const counts = sumGameCounts(groups);
+  const counts = sumGameCounts(totalsList);
   const previousSeason = findPreviousSeason(filter, seasonsAndLeagues);
   return {
     filter,
@@ -91,7 +93,7 @@ export async function getCard(
     trend: buildShootingTrend(await listTrendGames(store, filter)),
     seasonChange: previousSeason && (await getSeasonChange(store, counts, previousSeason)),
     practiceFocus: findPracticeFocus(counts),
-    firstHammerSplits: splitByFirstHammer(groups),
-    positionSplits: splitByPosition(groups),
+    firstHammerSplits: splitByFirstHammer(totalsList),
+    positionSplits: splitByPosition(totalsList),
   };
 }

@@ -1,9 +1,8 @@
 import { type GameSummary, getLocalMonth, type ResultCounts } from "@shotstone/domain";
 
-import { GAME_SUMMARY_SELECTION } from "../store/gameSummaryColumns";
 import type { LocalStore } from "../store/localStore";
 import { buildGameCondition, type GameFilter } from "./gameFilter";
-import { listLatestGames } from "./gameSummaryRepository";
+import { listGameSummaries, listLatestGames } from "./gameSummaryRepository";
 import { sumResultsByMonth } from "./resultCountRepository";
 
 const PAGE_SIZE = 30;
@@ -33,11 +32,11 @@ function listOlderGames(
 ): Promise<GameSummary[]> {
   if (key === null) return listLatestGames(store, filter, limit);
   const { sql, parameters } = buildGameCondition(filter);
-  return store.database.queryRows<GameSummary>(
-    `SELECT ${GAME_SUMMARY_SELECTION} FROM game_summaries
-     WHERE ${sql} AND (started_at, id) < (?, ?) ORDER BY started_at DESC, id DESC LIMIT ?`,
-    [...parameters, key.startedAt, key.id, limit],
-  );
+  const condition = {
+    sql: `${sql} AND (started_at, id) < (?, ?)`,
+    parameters: [...parameters, key.startedAt, key.id],
+  };
+  return listGameSummaries(store, condition, limit);
 }
 
 /** Returns the cursor of the page that ends with the game `key`. */

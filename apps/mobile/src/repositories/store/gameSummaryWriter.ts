@@ -3,6 +3,7 @@ import {
   type Game,
   type GameReferences,
   type GameSummary,
+  getSavedReferences,
   normalizeSearchText,
   readGame,
   resolveGameReferences,
@@ -27,8 +28,8 @@ const ROW_KEYS = [...GAME_SUMMARY_KEYS, "opponentKey", "savedReferences", "searc
 const INSERT_CLAUSE = `INSERT INTO game_summaries (${ROW_KEYS.map(getColumnName).join(", ")})`;
 
 function buildSummaryRow(game: Game, seasonsAndLeagues: SeasonsAndLeagues): SummaryRow {
-  const { opponent, event, notes, seasonId, leagueId } = game.details;
-  const savedReferences = game.hasDetails ? { seasonId, leagueId } : null;
+  const { opponent, event, notes } = game.details;
+  const savedReferences = getSavedReferences(game);
   return {
     ...buildGameSummary(game),
     ...resolveGameReferences(game.startedAt, savedReferences, seasonsAndLeagues),

@@ -1,4 +1,5 @@
-import type { Clock } from "@shotstone/domain";
+import type { Clock, CommandContext } from "@shotstone/domain";
+import { createEmitter } from "@shotstone/sync";
 
 import type { Database } from "../../db/database";
 import { getMetadata, setMetadata } from "./metadataRepository";
@@ -14,7 +15,7 @@ export type StoreChanges = {
 
 export type CommitListener = (changes: StoreChanges, origin: "local" | "cloud") => void;
 
-/** One installation's data. Every repository function takes it as its first parameter. */
+/** One installation's database and identity, which the repositories take as their first parameter. */
 export interface LocalStore {
   database: Database;
   clock: Clock;
@@ -38,19 +39,18 @@ function loadDeviceId({ database, createId }: LocalStoreOptions): Promise<string
 }
 
 export async function createLocalStore(options: LocalStoreOptions): Promise<LocalStore> {
-  const listeners = new Set<CommitListener>();
+  const commitEmitter = createEmitter<Parameters<CommitListener>>();
   return {
     ...options,
     deviceId: await loadDeviceId(options),
     publishCommit(changes, origin) {
       if (changes.gameIds.length === 0 && !changes.hasSharedChanges) return;
-      for (const listener of listeners) listener(changes, origin);
+      commitEmitter.emit(changes, origin);
     },
-    subscribeToCommits(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribeToCommits: commitEmitter.subscribe,
   };
+}
+
+export function createCommandContext({ clock, deviceId, createId }: LocalStore): CommandContext {
+  return { now: clock.getTime(), deviceId, createId };
 }

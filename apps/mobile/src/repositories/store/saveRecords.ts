@@ -5,11 +5,11 @@ import {
   type SyncRecord,
   selectNewerRecords,
 } from "@shotstone/domain";
+import { mapInBatches, type ProgressListener } from "@shotstone/sync";
 
 import type { Transaction } from "../../db/database";
 import { refreshGameReferences, rewriteGameSummaries } from "./gameSummaryWriter";
-import type { LocalStore, StoreChanges } from "./localStore";
-import { mapInBatches, type ProgressListener } from "./mapInBatches";
+import { createCommandContext, type LocalStore, type StoreChanges } from "./localStore";
 import { loadRecordVersions, replaceRecords } from "./recordRepository";
 
 async function storeRecords(
@@ -64,9 +64,8 @@ export async function saveRecords<Records extends SyncRecord[]>(
   runCommand: (transaction: Transaction, context: CommandContext) => Records | Promise<Records>,
   onProgress?: ProgressListener,
 ): Promise<Records> {
-  const { deviceId, createId, clock } = store;
   const { records, changes } = await store.database.runTransaction(async (transaction) => {
-    const records = await runCommand(transaction, { now: clock.getTime(), deviceId, createId });
+    const records = await runCommand(transaction, createCommandContext(store));
     return { records, changes: await queueAndStoreRecords(transaction, records, onProgress) };
   });
   store.publishCommit(changes, "local");

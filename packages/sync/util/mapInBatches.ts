@@ -20,14 +20,3 @@ export async function mapInBatches<Item, Result>(
   }
   return results;
 }
-
-/** Returns the listeners for two consecutive steps, of which the first takes `firstFraction`. */
-export function splitProgress(
-  onProgress: ProgressListener | undefined,
-  firstFraction: number,
-): [ProgressListener, ProgressListener] {
-  return [
-    (fraction) => onProgress?.(fraction * firstFraction),
-    (fraction) => onProgress?.(firstFraction + fraction * (1 - firstFraction)),
-  ];
-}
