@@ -1,8 +1,8 @@
+import { createFakeCloud } from "@shotstone/dev/fakeCloudStore";
+import { dropNotifications, openTestDevice } from "@shotstone/dev/testing/openTestDevice";
 import { HOUR_MS } from "@shotstone/domain";
 import { expect, test, vi } from "vitest";
 
-import { createFakeCloud } from "../../../../dev/fakeCloudStore";
-import { dropNotifications, openTestDevice } from "../../../../dev/testing/openTestDevice";
 import { getGame, saveGameCommand, saveStartedGame } from "../repositories/game/gameRepository";
 
 const GAME_SETUP = { hammerFirstEnd: "us", plannedEnds: 8, gameFormat: "fours" };

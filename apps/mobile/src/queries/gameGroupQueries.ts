@@ -1,4 +1,4 @@
-import type { LeagueInput, ResultCounts, SeasonInput } from "@shotstone/domain";
+import type { LeagueInput, ResultCounts, SeasonInput, SeasonsAndLeagues } from "@shotstone/domain";
 import {
   type UseMutationResult,
   type UseQueryResult,
@@ -10,9 +10,18 @@ import { useDevice } from "../device/DeviceProvider";
 import { sumResultsBySeasonAndLeague } from "../repositories/history/resultCountRepository";
 import { removeLeague, upsertLeague } from "../repositories/shared/leagueRepository";
 import { removeSeason, upsertSeason } from "../repositories/shared/seasonRepository";
+import { loadSeasonsAndLeagues } from "../repositories/store/loadSeasonsAndLeagues";
 
 /** The two ways in which games are grouped. */
 export type GameGroupType = "season" | "league";
+
+export function useSeasonsAndLeagues(): UseQueryResult<SeasonsAndLeagues> {
+  const { store } = useDevice();
+  return useQuery({
+    queryKey: ["shared", "seasonsAndLeagues"],
+    queryFn: () => loadSeasonsAndLeagues(store.database),
+  });
+}
 
 /** The data is keyed by season id or league id. */
 export function useGroupResults(): UseQueryResult<Record<string, ResultCounts>> {

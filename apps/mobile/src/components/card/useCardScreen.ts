@@ -2,7 +2,7 @@ import { ALL_TIME_FILTER, type CardFilter } from "@shotstone/domain";
 
 import type { TabScreenProps } from "../../navigation/routes";
 import { useCard } from "../../queries/cardQueries";
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import type { PlayerCard } from "../../repositories/history/cardRepository";
 
 type CardScreenState = {

@@ -1,7 +1,6 @@
 import { getLocalDate, suggestNewSeason } from "@shotstone/domain";
 
-import { useSaveSeason } from "../../queries/gameGroupQueries";
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useSaveSeason, useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import { useSeasonOptions } from "../seasons/pickerOptions";
 import { SeasonFields } from "../seasons/SeasonFields";
 import { useSeasonForm } from "../seasons/useSeasonForm";

@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { RefreshControl } from "react-native";
 
 import { useDevice } from "../../device/DeviceProvider";
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import { useRefreshControl } from "../common";
 import { DeleteGameDialog } from "../game";
 import type { GameListItem } from "./buildGameListItems";

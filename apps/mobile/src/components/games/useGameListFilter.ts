@@ -1,7 +1,7 @@
 import type { GameReferences, GameResult } from "@shotstone/domain";
 import { useState } from "react";
 
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 
 export type GameListFilter = GameReferences & {
   result: GameResult | null;

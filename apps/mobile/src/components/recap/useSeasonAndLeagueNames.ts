@@ -1,6 +1,6 @@
 import type { GameDetails } from "@shotstone/domain";
 
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 
 type SeasonAndLeagueNames = { seasonName: string | undefined; leagueName: string | undefined };
 

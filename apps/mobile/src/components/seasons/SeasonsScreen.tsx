@@ -1,7 +1,6 @@
 import { useTranslation } from "@shotstone/i18n";
 
-import { useGroupResults } from "../../queries/gameGroupQueries";
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useGroupResults, useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import { ErrorState, Screen, Skeleton, StackHeader } from "../common";
 import { GroupLists } from "./GroupLists";
 

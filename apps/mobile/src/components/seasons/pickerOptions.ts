@@ -1,6 +1,6 @@
 import { type GameReferences, listSeasonLeagues } from "@shotstone/domain";
 
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
+import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import type { Option } from "../common";
 
 export function useSeasonOptions(): Option<string>[] {

@@ -3,8 +3,8 @@ import { useTranslation } from "@shotstone/i18n";
 import Calendar from "lucide-react-native/icons/calendar";
 import User from "lucide-react-native/icons/user";
 
+import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import { useProfile } from "../../queries/profileQueries";
-import { useSeasonsAndLeagues } from "../../queries/seasonQueries";
 import { ListGroup, ListRow } from "../common";
 
 /** The rows that open the profile and the seasons, each with a summary of its content. */

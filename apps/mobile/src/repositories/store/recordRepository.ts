@@ -12,7 +12,7 @@ import {
 import type { SqlReader, SqlValue, Transaction } from "../../db/database";
 import { insertRows } from "../../db/insertRows";
 
-// Lists are bound as one JSON array, because each statement costs several calls into native code.
+// A list of ids is bound as one JSON array, because each statement costs several calls into native code.
 
 /** Payloads were validated before they were stored. */
 async function selectRecords<Type extends SyncRecord>(
