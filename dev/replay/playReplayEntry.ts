@@ -24,15 +24,10 @@ export async function playReplayEntry(watch: LocalStore, entry: ReplayEntry): Pr
   const gameId = await saveStartedGame(watch, entry);
 
   async function logShots(endNumber: number): Promise<void> {
-    for (const { call, turn, points } of entry.shots.filter(
-      (shot) => shot.endNumber === endNumber,
-    )) {
-      await saveGameCommand(watch, gameId, {
-        type: "logShot",
-        call,
-        turn,
-        result: getShotResult(points),
-      });
+    const shots = entry.shots.filter((shot) => shot.endNumber === endNumber);
+    for (const { call, turn, points } of shots) {
+      const result = getShotResult(points);
+      await saveGameCommand(watch, gameId, { type: "logShot", call, turn, result });
     }
   }
 

@@ -43,8 +43,9 @@ const entrySchema = z
       if (value > maximum) context.addIssue({ code: "custom", path, message });
     }
     for (const [index, end] of ends.entries()) {
-      for (const side of SIDES)
+      for (const side of SIDES) {
         checkMaximum(["ends", index, side], end[side], MAX_END_POINTS[gameFormat]);
+      }
     }
     for (const [index, shot] of shots.entries()) {
       checkMaximum(["shots", index, "endNumber"], shot.endNumber, ends.length + 1);

@@ -7,7 +7,7 @@ import { saveRecords } from "@shotstone/mobile/src/repositories/store/saveRecord
 import { createTestEnvironment } from "../environment/createTestEnvironment";
 import { playReplayEntry } from "./playReplayEntry";
 import type { ReplayEntry } from "./replayFile";
-import { type Report, reportGame, reportLeague } from "./replayReports";
+import { buildGameReport, buildLeagueReport, type Report } from "./replayReports";
 
 type ReplayOutput = { games: Record<string, Report>; leagues: Record<string, Report> };
 
@@ -44,11 +44,12 @@ export async function replayGames(entries: ReplayEntry[]): Promise<ReplayOutput>
   for (const { id, gameId, event, team, opponent, league } of playedEntries) {
     const details = { event, team, opponent, leagueId: leagueIds.get(league) ?? null };
     await saveGameCommand(phone.store, gameId, { type: "saveGameDetails", details });
-    games.set(id, await reportGame(phone.store, gameId));
+    games.set(id, await buildGameReport(phone.store, gameId));
   }
 
   const leagues = new Map<string | null, Report>();
-  for (const [name, leagueId] of leagueIds)
-    leagues.set(name, await reportLeague(phone.store, leagueId));
+  for (const [name, leagueId] of leagueIds) {
+    leagues.set(name, await buildLeagueReport(phone.store, leagueId));
+  }
   return { games: Object.fromEntries(games), leagues: Object.fromEntries(leagues) };
 }

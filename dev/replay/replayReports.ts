@@ -18,13 +18,13 @@ export type Report = Record<string, unknown>;
 
 const SPLITS = ["overall", ...SHOT_CALLS, ...SHOT_TURNS, ...SHOT_TYPES] as const;
 
-function reportSplits(counts: GameCounts, field: keyof Shooting): Report {
+function buildSplitReport(counts: GameCounts, field: keyof Shooting): Report {
   return Object.fromEntries(
     SPLITS.map((split) => [split, calculateShooting(counts, split)[field]]),
   );
 }
 
-export async function reportGame(phone: LocalStore, gameId: string): Promise<Report> {
+export async function buildGameReport(phone: LocalStore, gameId: string): Promise<Report> {
   const game = await getGame(phone, gameId);
   if (!game) throw new Error(`game ${gameId} did not reach the phone`);
 
@@ -33,12 +33,12 @@ export async function reportGame(phone: LocalStore, gameId: string): Promise<Rep
     pointsFor: counts.pointsFor,
     pointsAgainst: counts.pointsAgainst,
     hammerByEnd: getClosedEnds(game).map((end) => end.hammer),
-    shotCount: reportSplits(counts, "shotCount"),
-    successPercent: reportSplits(counts, "percent"),
+    shotCount: buildSplitReport(counts, "shotCount"),
+    successPercent: buildSplitReport(counts, "percent"),
   };
 }
 
-export async function reportLeague(phone: LocalStore, leagueId: string): Promise<Report> {
+export async function buildLeagueReport(phone: LocalStore, leagueId: string): Promise<Report> {
   const counts = await sumGames(phone, { leagueId });
   const ourFigures = calculateHammerFigures(counts, "us");
   return {

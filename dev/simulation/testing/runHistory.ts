@@ -10,7 +10,7 @@ function createIdSequence() {
   let idCount = 0;
   return () => {
     idCount += 1;
-    return `00000000-0000-4000-8000-${String(idCount).padStart(12, "0")}`;
+    return `aaaaaaaa-0000-4000-8000-${String(idCount).padStart(12, "0")}`;
   };
 }
 

@@ -1,8 +1,8 @@
-import type { SyncState } from "@shotstone/sync";
+import type { SyncCause, SyncState } from "@shotstone/sync";
 
 const RETRY_MESSAGE = "Sync didn’t finish. It will try again.";
 
-const CAUSE_MESSAGES: Record<NonNullable<SyncState["cause"]>, string> = {
+const CAUSE_MESSAGES: Record<SyncCause, string> = {
   offline: "Offline. Games sync when you reconnect.",
   noAccount: "Sign in to iCloud to sync your games.",
   cloudFull: "Your iCloud storage is full. Free some space to sync.",

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, makeOptional, recordHeaderSchema, textSchema } from "../record/fieldSchemas";
+import type { leagueInputSchema } from "./leagueInputSchema";
 
 export const leagueRecordSchema = recordHeaderSchema
   .extend({ recordType: z.literal("league"), name: textSchema, seasonId: makeOptional(idSchema) })
@@ -11,6 +12,6 @@ export const leagueRecordSchema = recordHeaderSchema
 
 export type LeagueRecord = z.infer<typeof leagueRecordSchema>;
 
-export type LeagueInput = { name: string; seasonId: string | null };
+export type LeagueInput = z.infer<typeof leagueInputSchema>;
 
 export type League = LeagueInput & { id: string };

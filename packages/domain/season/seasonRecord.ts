@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { dateSchema, makeOptional, recordHeaderSchema, textSchema } from "../record/fieldSchemas";
-import { areDatesInOrder } from "./seasonInputSchema";
+import { areDatesInOrder, type seasonInputSchema } from "./seasonInputSchema";
 
 export const seasonRecordSchema = recordHeaderSchema
   .extend({
@@ -21,6 +21,6 @@ export const seasonRecordSchema = recordHeaderSchema
 
 export type SeasonRecord = z.infer<typeof seasonRecordSchema>;
 
-export type SeasonInput = { name: string; startDate: string | null; endDate: string | null };
+export type SeasonInput = z.infer<typeof seasonInputSchema>;
 
 export type Season = SeasonInput & { id: string };
