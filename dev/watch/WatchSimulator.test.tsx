@@ -46,7 +46,7 @@ describe("leading 5–3 in the sixth end", () => {
   });
 
   test("Edit changes a shot of an earlier end", async () => {
-    for (const name of [/More$/, "Edit", /Poor/, "Change shot"]) await pressButton(name);
+    for (const name of ["More", "Edit", /Poor/, "Change shot"]) await pressButton(name);
 
     await tapShot("Draw, out-turn, miss");
 
@@ -55,7 +55,7 @@ describe("leading 5–3 in the sixth end", () => {
   });
 
   test("in doubles, the count stops at 6", async () => {
-    for (const name of [/More$/, "Edit", /Format/]) await pressButton(name);
+    for (const name of ["More", "Edit", /Format/]) await pressButton(name);
     await screen.findByText("Doubles");
 
     for (const name of [/Score end/, "Us"]) await pressButton(name);

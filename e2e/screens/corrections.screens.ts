@@ -16,7 +16,7 @@ async function pressInPastGame(page: Page, ...buttonNames: string[]): Promise<vo
 const NAVIGATIONS: Record<string, (page: Page) => Promise<void>> = {
   editor: (page) => pressInEditor(page),
   "change-end": (page) => pressInEditor(page, "Change the score of end 2"),
-  "change-shot": (page) => pressInEditor(page, "Hit, in-turn, good"),
+  "change-shot": (page) => pressInEditor(page, "Good Hit · In-turn"),
   "add-shot": (page) => pressInEditor(page, "Add a shot to end 1"),
   "delete-end": (page) => pressInEditor(page, "Delete end 1"),
   "delete-only-end": (page) =>

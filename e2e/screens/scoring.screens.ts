@@ -6,7 +6,7 @@ import { logShot, pressButton, scoreEnds, startPhoneGame } from "../support/scor
 const IDLE_DURATION_MS = 75 * 60_000;
 
 /** Plays into the third end, then presses each of `buttonNames`. */
-async function playAndPress(page: Page, ...buttonNames: string[]): Promise<void> {
+async function playAndPress(page: Page, ...buttonNames: (string | RegExp)[]): Promise<void> {
   await startPhoneGame(page, "Us");
   await scoreEnds(page, ["Us 2", "Them 1"]);
   await logShot(page, "Draw, in-turn, good");
@@ -18,8 +18,8 @@ async function playAndPress(page: Page, ...buttonNames: string[]): Promise<void>
 const NAVIGATIONS: Record<string, (page: Page) => Promise<void>> = {
   start: (page) => pressButton(page, "Keep score on this phone"),
   call: (page) => playAndPress(page),
-  turn: (page) => playAndPress(page, "Draw"),
-  result: (page) => playAndPress(page, "Draw", "Draw, out-turn"),
+  turn: (page) => playAndPress(page, /^Draw/),
+  result: (page) => playAndPress(page, /^Draw/, /^Draw, out-turn/),
   finish: (page) => playAndPress(page, "Finish game"),
   "edit-live": (page) => playAndPress(page, "Edit score"),
   async "end-score"(page) {

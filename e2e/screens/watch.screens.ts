@@ -32,7 +32,7 @@ const SEQUENCES: Record<string, WatchState[]> = {
     ["finish", ["Finish game"], "Score end"],
     ["scorer", ["Score end"], "Blank"],
     ["points", ["Us", "2 points"], "Save"],
-    ["menu", ["Save", /More$/], "More"],
+    ["menu", ["Save", "More"], "More"],
     ["edit", ["Edit"], "End 7"],
     ["edit-shot", ["Hit · Out Perfect"], "Delete shot"],
     ["edit-end", ["Back", /^End 5/], "Add shot"],

@@ -7,12 +7,12 @@ export function pressButton(scope: Scope, name: string | RegExp): Promise<void> 
   return scope.getByRole("button", { name, exact: true }).click();
 }
 
-/** `shot` is written "Draw, in-turn, good", which is also the label of its third tap. */
+/** `shot` is written "Draw, in-turn, good", which is how the label of its third tap starts. */
 export async function logShot(scope: Scope, shot: string): Promise<void> {
   const [call, turn] = shot.split(", ");
-  await pressButton(scope, `${call}`);
-  await pressButton(scope, `${call}, ${turn}`);
-  await pressButton(scope, shot);
+  for (const taps of [call, `${call}, ${turn}`, shot]) {
+    await pressButton(scope, new RegExp(`^${taps}($|[.])`));
+  }
 }
 
 /** `score` is written "Us 2", "Them 1" or "Blank". */

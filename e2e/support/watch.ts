@@ -23,6 +23,6 @@ export async function finishWatchGame(watch: Locator): Promise<void> {
 }
 
 export async function openWatchMenuItem(watch: Locator, name: string): Promise<void> {
-  await pressButton(watch, /More$/);
+  await pressButton(watch, "More");
   await pressButton(watch, name);
 }

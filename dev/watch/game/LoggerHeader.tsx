@@ -1,9 +1,8 @@
 import { type Game, getCurrentEndNumber, getCurrentHammer } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { Icon, Text } from "@shotstone/mobile/src/components/common";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Hammer from "lucide-react-native/icons/hammer";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { useWatchTime } from "../useWatchTime";
 
@@ -23,11 +22,9 @@ type LoggerHeaderProps = {
   game: Game;
   stoneWarning: string | null;
   isCollapsed: boolean;
-  /** Opens the logger's second page, to which a watch swipes. */
-  onPress: () => void;
 };
 
-export function LoggerHeader({ game, stoneWarning, isCollapsed, onPress }: LoggerHeaderProps) {
+export function LoggerHeader({ game, stoneWarning, isCollapsed }: LoggerHeaderProps) {
   const { t } = useTranslation("scoring");
   const endNumber = getCurrentEndNumber(game);
   const hammer = getCurrentHammer(game);
@@ -38,7 +35,6 @@ export function LoggerHeader({ game, stoneWarning, isCollapsed, onPress }: Logge
     `Them ${game.score.them}`,
     hammer === "us" ? "We have the hammer" : "They have the hammer",
     t("stoneCount", { count: shots.length }),
-    "More",
   ].join(", ");
 
   const pips = shots.map((shot) => (
@@ -46,12 +42,7 @@ export function LoggerHeader({ game, stoneWarning, isCollapsed, onPress }: Logge
   ));
 
   return (
-    <Pressable
-      role="button"
-      aria-label={spokenLabel}
-      onPress={() => onPress()}
-      className="items-center pt-1 active:opacity-60"
-    >
+    <View accessible role="img" aria-label={spokenLabel} className="items-center pt-1">
       <View className="flex-row items-center gap-1.5">
         <Text size={18} weight="semibold" color="textSecondary">{`E${endNumber}`}</Text>
         {hammer === "us" && <Icon icon={Hammer} size={17} color="us" />}
@@ -63,7 +54,6 @@ export function LoggerHeader({ game, stoneWarning, isCollapsed, onPress }: Logge
         </Text>
         {hammer === "them" && <Icon icon={Hammer} size={17} color="text" />}
         {isCollapsed && !stoneWarning && pips}
-        <Icon icon={ChevronRight} size={17} />
       </View>
       {stoneWarning !== null && (
         <Text variant="secondary" weight="semibold" color="danger">
@@ -76,6 +66,6 @@ export function LoggerHeader({ game, stoneWarning, isCollapsed, onPress }: Logge
           {pips}
         </View>
       )}
-    </Pressable>
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import type { Game } from "@shotstone/domain";
-import { DoubleTapGuard } from "@shotstone/mobile/src/components/common";
+import { DoubleTapGuard, Icon } from "@shotstone/mobile/src/components/common";
 import type { Scoring } from "@shotstone/mobile/src/components/scoring/useScoring";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import { Pressable } from "react-native";
 
 import { useButtonScale } from "../settings/useButtonScale";
 import { LoggerHeader } from "./LoggerHeader";
@@ -25,8 +27,16 @@ export function LoggerPage({ game, scoring, onOpenMenu }: LoggerPageProps) {
         game={game}
         stoneWarning={scoring.stoneWarning}
         isCollapsed={scale >= COLLAPSED_HEADER_SCALE}
-        onPress={onOpenMenu}
       />
+      {/* Replaces the swipe to the second page. */}
+      <Pressable
+        role="button"
+        aria-label="More"
+        onPress={() => onOpenMenu()}
+        className="absolute top-0 right-0 h-10 w-10 items-center justify-center active:opacity-60"
+      >
+        <Icon icon={Ellipsis} />
+      </Pressable>
       <ShotChoiceRows shotEntry={scoring.shotEntry} />
       <LoggerToolbar scoring={scoring} isCollapsed={scale >= COLLAPSED_TOOLBAR_SCALE} />
     </DoubleTapGuard>

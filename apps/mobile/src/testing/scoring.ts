@@ -6,12 +6,12 @@ export async function selectRadio(name) {
   await userEvent.press(await screen.findByRole("radio", { name }));
 }
 
-/** `shot` is written "Draw, in-turn, good", which is also the label of its third tap. */
+/** `shot` is written "Draw, in-turn, good", which is how the label of its third tap starts. */
 export async function tapShot(shot) {
   const [call, turn] = shot.split(", ");
-  await pressButton(call);
-  await pressButton(`${call}, ${turn}`);
-  await pressButton(shot);
+  for (const taps of [call, `${call}, ${turn}`, shot]) {
+    await pressButton(new RegExp(`^${taps}($|[.])`));
+  }
 }
 
 /** Starts a game from Tonight, with the hammer, and waits for the logger. */

@@ -55,15 +55,15 @@ describe("in a game won 8–4", () => {
     await pressButton("Save");
 
     const firstEnd = within(screen.getByLabelText("End 1"));
-    expect(await firstEnd.findByLabelText("Hit, out-turn, miss")).toBeOnTheScreen();
+    expect(await firstEnd.findByText("Miss")).toBeOnTheScreen();
   });
 
   test("a shot is deleted", async () => {
-    await pressButton("Draw, out-turn, poor");
+    await pressButton("Poor");
 
     await pressButton("Delete shot");
 
-    await waitFor(() => expect(screen.queryAllByLabelText("Draw, out-turn, poor").length).toBe(0));
+    await waitFor(() => expect(screen.queryAllByText("Poor").length).toBe(0));
   });
 });
 

@@ -30,12 +30,7 @@ export function ShotTile({ shot, onPress }: { shot: ShotInput; onPress?: () => v
   );
 
   return onPress ? (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={onPress}
-      className={`${TILE_CLASS_NAME} active:opacity-60`}
-    >
+    <Pressable role="button" onPress={onPress} className={`${TILE_CLASS_NAME} active:opacity-60`}>
       {content}
     </Pressable>
   ) : (

@@ -37,9 +37,8 @@ export function ChoiceButton({
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-[52px] flex-1 items-center justify-center gap-2 rounded-card border px-1 py-2 active:opacity-60 ${colorClassName} ${isDisabled ? "opacity-40" : ""}`}
+      className={`min-h-[52px] flex-1 flex-col-reverse items-center justify-center gap-2 rounded-card border px-1 py-2 active:opacity-60 ${colorClassName} ${isDisabled ? "opacity-40" : ""}`}
     >
-      {graphic}
       <Text
         size={labelSize}
         weight="semibold"
@@ -49,6 +48,7 @@ export function ChoiceButton({
       >
         {label}
       </Text>
+      {graphic}
     </Pressable>
   );
 }

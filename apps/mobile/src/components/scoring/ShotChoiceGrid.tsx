@@ -1,4 +1,4 @@
-import type { ShotCall, ShotTurn } from "@shotstone/domain";
+import { SHOT_POINTS, type ShotCall, type ShotTurn } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
@@ -19,11 +19,12 @@ type WideChoiceButtonProps = { choice: ShotChoice<ShotCall | ShotTurn>; isCompac
 /** Spans the width, so that either thumb reaches it. */
 function WideChoiceButton({ choice, isCompact }: WideChoiceButtonProps) {
   const { t } = useTranslation("scoring");
+  const hint = t(`choiceHint.${choice.value}`);
 
   return (
     <Pressable
       role="button"
-      aria-label={choice.spokenLabel}
+      aria-label={`${choice.spokenLabel}. ${hint}`}
       onPress={choice.onPress}
       className="grow flex-row items-center gap-4 rounded-card border border-border bg-surface px-[7%] py-2 active:opacity-60"
     >
@@ -38,7 +39,7 @@ function WideChoiceButton({ choice, isCompact }: WideChoiceButtonProps) {
         >
           {choice.label}
         </Text>
-        <Text variant="secondary">{t(`choiceHint.${choice.value}`)}</Text>
+        <Text variant="secondary">{hint}</Text>
       </View>
     </Pressable>
   );
@@ -48,6 +49,7 @@ type ShotChoiceGridProps = { shotEntry: ShotEntry; isCompact: boolean };
 
 /** The buttons of the current step. They grow to fill the parent's height. */
 export function ShotChoiceGrid({ shotEntry, isCompact }: ShotChoiceGridProps) {
+  const { t } = useTranslation("scoring");
   const { calls, turns, resultRows } = useShotChoices(shotEntry);
   const { step } = shotEntry.draft;
 
@@ -63,7 +65,7 @@ export function ShotChoiceGrid({ shotEntry, isCompact }: ShotChoiceGridProps) {
         <ChoiceButton
           key={value}
           label={label}
-          accessibilityLabel={spokenLabel}
+          accessibilityLabel={`${spokenLabel}. ${t("endScore.points", { count: SHOT_POINTS[value] })}`}
           graphic={<ResultRing result={value} size={isCompact ? 34 : 50} />}
           onPress={onPress}
         />
