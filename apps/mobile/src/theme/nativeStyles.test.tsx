@@ -1,25 +1,21 @@
-import { execFileSync } from "node:child_process";
-import path from "node:path";
-
 import { render, screen } from "@testing-library/react-native";
-import { cssInterop, StyleSheet } from "nativewind";
 import { View } from "react-native";
-import { cssToReactNativeRuntime } from "react-native-css-interop/css-to-rn";
 
+import { registerNativeStyles } from "../testing/registerNativeStyles";
 import { ThemeScope } from ".";
 
-// A browser resolves CSS variables itself. On a phone NativeWind does, from these compiled styles.
-function compileNativeStyles() {
-  const css = execFileSync("npx", ["tailwindcss", "--input", "global.css"], {
-    cwd: path.join(__dirname, "../.."),
-    env: { ...process.env, NATIVEWIND_OS: "native" },
-    stdio: "pipe",
-  });
-  return cssToReactNativeRuntime(css, { inlineRem: 16, ignorePropertyWarningRegex: ["^--tw-"] });
-}
+// Tailwind also emits a class for each of these words in the source. No className contains them.
+const NON_CLASS_WORDS = ["filter", "inline", "proportional-nums", "table", "tabular-nums"];
 
-StyleSheet.registerCompiled(compileNativeStyles());
-cssInterop(View, { className: "style" });
+const rulesByClass = registerNativeStyles();
+
+test("NativeWind supports every class on a phone", () => {
+  const unsupportedClasses = Object.keys(rulesByClass).filter(
+    (name) => rulesByClass[name].warnings && !NON_CLASS_WORDS.includes(name),
+  );
+
+  expect(unsupportedClasses).toEqual([]);
+});
 
 test.each([
   ["light", "#ffffff"],

@@ -27,8 +27,17 @@ export function DoubleTapGuard({
 
   useEffect(() => {
     const timeout = setTimeout(() => setEnabledKey(contentKey), DOUBLE_TAP_TIMEOUT_MS);
-    return () => clearTimeout(timeout);
+    return () => {
+      clearTimeout(timeout);
+      // contentKey can return to enabledKey within the timeout, as it does around a quick save.
+      setEnabledKey(null);
+    };
   }, [contentKey]);
 
-  return <View className={`${touchClassName} ${className}`}>{children}</View>;
+  // A collapsable view is flattened whenever it accepts touches, which reattaches its native children.
+  return (
+    <View collapsable={false} className={`${touchClassName} ${className}`}>
+      {children}
+    </View>
+  );
 }
