@@ -1,5 +1,5 @@
 import { useContext } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { Text as NativeText, type TextProps as NativeTextProps, PixelRatio } from "react-native";
 
 import {
   type ColorName,
@@ -35,6 +35,9 @@ export function Text({
   const colors = useThemeColors();
   const scaleLimit = useContext(FontScaleLimit);
   const isLarge = size >= LARGE_TEXT_MIN_SIZE;
+  // Android scales lineHeight past maxFontSizeMultiplier, so enlarged text uses the font's own.
+  const lineHeight =
+    PixelRatio.getFontScale() > 1 ? undefined : Math.round(size * (isLarge ? 1.15 : 1.3));
 
   return (
     <NativeText
@@ -48,7 +51,8 @@ export function Text({
           fontFamily: FONT_FAMILIES[weight],
           fontSize: size,
           fontVariant: ["tabular-nums"],
-          lineHeight: Math.round(size * (isLarge ? 1.15 : 1.3)),
+          includeFontPadding: false,
+          lineHeight,
         },
         style,
       ]}

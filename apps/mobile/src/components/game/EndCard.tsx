@@ -37,7 +37,9 @@ export function EndCard({ end, isOpen = false, onPressShot, action, children }: 
           {title}
         </Text>
         {end.scorer === null ? (
-          <Text variant="secondary">{outcome}</Text>
+          <Text variant="secondary" className="shrink text-right">
+            {outcome}
+          </Text>
         ) : (
           <Pill label={outcome} tone={end.scorer === "us" ? "accent" : "neutral"} />
         )}

@@ -5,8 +5,13 @@ import ListOrdered from "lucide-react-native/icons/list-ordered";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { Pressable, View } from "react-native";
 
+import { useFontScale } from "../../theme";
 import { Button, Icon, type IconComponent, Text } from "../common";
+import { MAX_CHOICE_FONT_SCALE } from "./ChoiceButton";
 import type { Scoring } from "./useScoring";
+
+/** Without a flex basis, Yoga measures a row of growing buttons as wide as its parent. */
+const BUTTON_GROUP_WIDTH = 168;
 
 type ToolbarButtonProps = {
   icon: IconComponent;
@@ -32,7 +37,12 @@ function ToolbarButton({
       className={`min-h-14 min-w-11 grow items-center justify-center gap-0.5 p-1 active:opacity-60 ${isDisabled ? "opacity-40" : ""}`}
     >
       <Icon icon={icon} color="text" />
-      <Text variant="caption" weight="medium" color="text">
+      <Text
+        variant="caption"
+        weight="medium"
+        color="text"
+        maxFontSizeMultiplier={MAX_CHOICE_FONT_SCALE}
+      >
         {label}
       </Text>
     </Pressable>
@@ -43,10 +53,14 @@ function ToolbarButton({
 export function ScoringToolbar({ gameId, scoring }: { gameId: string; scoring: Scoring }) {
   const { t } = useTranslation(["scoring", "game", "common"]);
   const navigation = useNavigation();
+  const flexBasis = BUTTON_GROUP_WIDTH * useFontScale();
 
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      <View className="grow flex-row rounded-button border border-border bg-surface px-1">
+      <View
+        className="shrink grow flex-row rounded-button border border-border bg-surface px-1"
+        style={{ flexBasis }}
+      >
         <ToolbarButton
           icon={Undo2}
           label={t("undo.shortAction")}

@@ -21,7 +21,8 @@ export function IntroLayout({ hero, actions, children }: IntroLayoutProps) {
         <View className="w-full max-w-5xl grow flex-row items-center gap-10 self-center p-4">
           <View className="flex-1">{hero}</View>
           <View className="max-w-md flex-1 gap-7">
-            {children}
+            {/* As direct children, views with `grow` would stretch this column on a device. */}
+            <View className="gap-7">{children}</View>
             <View className="gap-2">{actions}</View>
           </View>
         </View>
