@@ -1,8 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View, type ViewProps } from "react-native";
 
 import { Text } from "../components/common";
 import { useThemeColors } from "../theme";
+
+// iOS has no trait for the tab roles. VoiceOver says "tab" for the children of a tab bar.
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === "ios" ? { accessibilityRole: "tabbar" } : { role: "tablist" };
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const colors = useThemeColors();
@@ -14,7 +18,11 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View className="border-border border-t bg-surface" style={{ paddingBottom: insets.bottom }}>
-      <View role="tablist" className="w-full max-w-3xl flex-row self-center">
+      <View
+        {...TAB_LIST_PROPS}
+        collapsable={false}
+        className="w-full max-w-3xl flex-row self-center"
+      >
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
           const isSelected = index === state.index;

@@ -29,7 +29,9 @@ function GameButton({ game }: { game: GameSummary }) {
       onPress={() => navigation.navigate("Recap", { gameId: game.id })}
       className="w-1/5 active:opacity-60"
     >
+      {/* A collapsable view is flattened on a device, which drops its label. */}
       <View
+        collapsable={false}
         role="img"
         aria-label={labelParts.filter(Boolean).join(", ")}
         className="items-center gap-1"

@@ -42,7 +42,9 @@ export function GameRow({ game, leagueName, isSelected = false, ...pressableProp
           : "bg-surface active:bg-surface-secondary"
       }
     >
+      {/* A collapsable view is flattened on a device, which drops its label. */}
       <View
+        collapsable={false}
         role="img"
         aria-label={spokenParts.filter(Boolean).join(", ")}
         className="min-h-16 flex-row items-center gap-3 px-4 py-2.5"
