@@ -3,7 +3,7 @@ import { useTranslation } from "@shotstone/i18n";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Upload from "lucide-react-native/icons/upload";
 
-import { Button, EmptyState, Screen, Text } from "../common";
+import { Button, EmptyState, Screen, Text, useAnnouncement } from "../common";
 import { TaskProgress } from "./TaskProgress";
 
 type ChooseBackupStepProps = {
@@ -17,11 +17,13 @@ function ReadError({ error }: { error: Error }) {
   const { t } = useTranslation("backup");
   const backupError = error instanceof BackupError ? error : null;
   const code = backupError?.code ?? "unreadable";
+  const title = t(`errors.${code}.title`);
+  useAnnouncement(title);
 
   return (
     <EmptyState
       icon={TriangleAlert}
-      title={t(`errors.${code}.title`)}
+      title={title}
       message={t(`errors.${code}.message`, { ...backupError?.location })}
     >
       <Text role="alert" weight="medium" className="text-center">

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import type { ColorName } from "../../theme";
 import { Icon, type IconComponent } from "./Icon";
 import { Text } from "./Text";
+import { useAnnouncement } from "./useAnnouncement";
 
 const TONES = {
   warning: { className: "bg-accent-tint", color: "accent" },
@@ -19,6 +20,7 @@ type BannerProps = {
 
 export function Banner({ message, icon, tone = "warning", action }: BannerProps) {
   const { className, color } = TONES[tone];
+  useAnnouncement(tone === "danger" ? message : undefined);
   return (
     <View className={`flex-row items-center gap-2.5 rounded-tile px-3.5 ${className}`}>
       {icon && <Icon icon={icon} size={18} color={color} />}

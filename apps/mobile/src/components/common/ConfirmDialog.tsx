@@ -1,5 +1,4 @@
 import { useTranslation } from "@shotstone/i18n";
-import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Button } from "./Button";
@@ -13,12 +12,10 @@ type ConfirmDialogProps = {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  /** True while the confirmed action runs, so that a second press is ignored. */
+  /** True while the confirmed action runs, when it can be neither repeated nor cancelled. */
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  /** Rendered between the message and the buttons. */
-  children?: ReactNode;
 };
 
 export function ConfirmDialog({
@@ -31,13 +28,16 @@ export function ConfirmDialog({
   isLoading = false,
   onConfirm,
   onCancel,
-  children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
 
+  function handleCancel(): void {
+    if (!isLoading) onCancel();
+  }
+
   if (!isVisible) return null;
   return (
-    <Overlay label={title} placement="center" maxWidth={380} onClose={onCancel}>
+    <Overlay label={title} placement="center" maxWidth={380} onClose={handleCancel}>
       <View className="shrink overflow-hidden rounded-scoreboard border border-border bg-surface">
         <ScrollView
           alwaysBounceVertical={false}
@@ -50,12 +50,11 @@ export function ConfirmDialog({
             </Text>
             {message !== undefined && <Text color="textSecondary">{message}</Text>}
           </View>
-          {children}
           <View className="flex-row flex-wrap gap-2">
             <Button
               variant="secondary"
               label={cancelLabel ?? t("actions.cancel")}
-              onPress={onCancel}
+              onPress={handleCancel}
               className="min-w-[45%] grow"
             />
             <Button

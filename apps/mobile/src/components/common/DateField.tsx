@@ -3,7 +3,7 @@ import { useFormatters, useTranslation } from "@shotstone/i18n";
 import Calendar from "lucide-react-native/icons/calendar";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { useServices } from "../../services/ServicesContext";
 import { IconButton } from "./IconButton";
@@ -25,10 +25,12 @@ export function DateField({ label, value, maximumDate, error, onChange, onClear 
   const { formatLongDate } = useFormatters();
   const { DatePicker, clock } = useServices();
   const [isOpen, setIsOpen] = useState(false);
+  const pickerDate = value ?? getLocalDate(clock.getTime());
 
   function togglePicker(): void {
     // The iOS calendar reports no change for the date it opens on, so that date must be the value.
-    if (value === null) onChange(getLocalDate(clock.getTime()));
+    // Android's dialog does report it, and cancelling there must leave the field empty.
+    if (value === null && Platform.OS !== "android") onChange(pickerDate);
     setIsOpen(!isOpen);
   }
 
@@ -58,10 +60,10 @@ export function DateField({ label, value, maximumDate, error, onChange, onClear 
         trailing={clearButton}
         onPress={togglePicker}
       />
-      {isOpen && value !== null && (
+      {isOpen && (
         <DatePicker
           label={label}
-          date={value}
+          date={pickerDate}
           maximumDate={maximumDate}
           onChange={onChange}
           onClose={() => setIsOpen(false)}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { screen, userEvent } from "@testing-library/react-native";
 import { useController, useForm } from "react-hook-form";
 
+import { pressButton } from "../../testing/pressButton";
 import { renderComponent } from "../../testing/renderComponent";
 import { FormScreen, Text, TextField } from ".";
 
@@ -29,7 +30,6 @@ function renderForm(onSubmit = async () => {}) {
   );
 }
 
-const pressButton = (name) => userEvent.press(screen.getByRole("button", { name }));
 const enterName = (name) => userEvent.paste(screen.getByLabelText("Name"), name);
 
 test("Cancel leaves an unedited form without asking", async () => {
@@ -86,4 +86,14 @@ test("a second press during a save does not submit again", async () => {
   await pressButton("Save");
 
   expect(onSubmit.mock.calls).toEqual([[{ name: "Robin" }]]);
+});
+
+test("Cancel during a save does not offer to discard it", async () => {
+  renderForm(() => new Promise(() => {}));
+  await enterName("Robin");
+  await pressButton("Save");
+
+  await pressButton("Cancel");
+
+  expect(screen.queryByText("Discard your changes?")).toBeNull();
 });

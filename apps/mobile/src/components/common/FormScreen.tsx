@@ -6,6 +6,7 @@ import { Keyboard, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { CloseScreenButton } from "./CloseScreenButton";
 import { DiscardChangesDialog } from "./DiscardChangesDialog";
 import { HeaderButton } from "./HeaderButton";
 import { StackHeader } from "./StackHeader";
@@ -37,7 +38,10 @@ export function FormScreen<Input extends FieldValues, Output>({
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
+    // A running save cannot be discarded, and it leaves the screen when it succeeds.
+    if (!isSubmitting) setBlockedAction(data.action);
+  });
 
   // Leaving from an effect lets usePreventRemove release the screen first.
   const leaveScreen = useEffectEvent(onSaved ?? navigation.goBack);
@@ -50,10 +54,6 @@ export function FormScreen<Input extends FieldValues, Output>({
     return form.handleSubmit(onSubmit)();
   });
 
-  function cancelForm(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   function discardChanges(): void {
     setBlockedAction(null);
     if (blockedAction) navigation.dispatch(blockedAction);
@@ -63,7 +63,7 @@ export function FormScreen<Input extends FieldValues, Output>({
     <View className="flex-1 bg-background">
       <StackHeader
         title={title}
-        leading={<HeaderButton label={t("actions.cancel")} onPress={cancelForm} />}
+        leading={<CloseScreenButton label={t("actions.cancel")} />}
         trailing={
           <HeaderButton
             isPrimary

@@ -2,11 +2,11 @@ import { useTranslation } from "@shotstone/i18n";
 
 import type { StackScreenProps } from "../../navigation/routes";
 import { useGameWithDraft } from "../../queries/gameDetailsQueries";
-import { ErrorState, HeaderButton, Screen, Skeleton, StackHeader } from "../common";
+import { CloseScreenButton, ErrorState, Screen, Skeleton, StackHeader } from "../common";
 import { GameNotFound } from "../game";
 import { GameDetailsForm } from "./GameDetailsForm";
 
-export function GameDetailsScreen({ navigation, route }: StackScreenProps<"GameDetails">) {
+export function GameDetailsScreen({ route }: StackScreenProps<"GameDetails">) {
   const { t } = useTranslation(["details", "common"]);
   const { data, status, refetch } = useGameWithDraft(route.params.gameId);
 
@@ -15,7 +15,7 @@ export function GameDetailsScreen({ navigation, route }: StackScreenProps<"GameD
     <Screen>
       <StackHeader
         title={t("title")}
-        leading={<HeaderButton label={t("common:actions.close")} onPress={navigation.goBack} />}
+        leading={<CloseScreenButton label={t("common:actions.close")} />}
       />
       {status === "pending" && <Skeleton heights={[72, 72, 72, 72, 72]} />}
       {status === "error" && <ErrorState onRetry={refetch} />}

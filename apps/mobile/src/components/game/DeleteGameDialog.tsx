@@ -1,7 +1,7 @@
 import { useTranslation } from "@shotstone/i18n";
 
 import { useGameCommand } from "../../queries/gameQueries";
-import { ConfirmDialog, useShowToast } from "../common";
+import { ConfirmDialog, useExclusiveAction, useShowToast } from "../common";
 
 type DeleteGameDialogProps = { gameId: string; onClose: () => void; onDeleted?: () => void };
 
@@ -11,11 +11,12 @@ export function DeleteGameDialog({ gameId, onClose, onDeleted }: DeleteGameDialo
   const showToast = useShowToast();
   const command = useGameCommand(gameId);
 
-  function handleDeleted(): void {
+  const deleteGame = useExclusiveAction<void>(async () => {
+    await command.mutateAsync({ type: "deleteGame" });
     onClose();
     showToast(t("delete.done"));
     onDeleted?.();
-  }
+  });
 
   return (
     <ConfirmDialog
@@ -26,7 +27,7 @@ export function DeleteGameDialog({ gameId, onClose, onDeleted }: DeleteGameDialo
       confirmLabel={t("common:actions.delete")}
       isLoading={command.isPending}
       onCancel={onClose}
-      onConfirm={() => command.mutate({ type: "deleteGame" }, { onSuccess: handleDeleted })}
+      onConfirm={deleteGame}
     />
   );
 }

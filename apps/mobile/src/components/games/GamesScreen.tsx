@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import type { TabScreenProps } from "../../navigation/routes";
 import { useIsTablet } from "../../theme";
-import { IconButton, Screen } from "../common";
+import { IconButton, Screen, SplitView } from "../common";
 import { HouseIllustration, SyncBanner } from "../game";
 import { RecapPane } from "../recap/RecapPane";
 import { FilterChips } from "./FilterChips";
@@ -39,7 +39,7 @@ export function GamesScreen({ navigation }: TabScreenProps<"Games">) {
     return <NoGamesScreen />;
   }
   return (
-    <View className="flex-1 flex-row bg-background">
+    <SplitView>
       <View className={isTablet ? "w-[36%] min-w-[376px] max-w-[430px]" : "w-full"}>
         <Screen
           title={t("common:tabs.Games")}
@@ -70,6 +70,6 @@ export function GamesScreen({ navigation }: TabScreenProps<"Games">) {
         </Screen>
       </View>
       {isTablet && <SelectedGamePane gameId={selection.selectedGameId} />}
-    </View>
+    </SplitView>
   );
 }

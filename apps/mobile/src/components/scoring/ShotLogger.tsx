@@ -4,7 +4,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useWindowDimensions, View } from "react-native";
 
 import { useFontScale, useIsTablet } from "../../theme";
-import { DoubleTapGuard } from "../common";
+import { DoubleTapGuard, useCanPresentModal } from "../common";
 import { EndCard, Scoreboard, ShootingCard } from "../game";
 import { CompactScoreboard } from "./CompactScoreboard";
 import { ScoringPromptSheet } from "./ScoringPromptSheet";
@@ -25,6 +25,7 @@ function KeepAwake() {
 export function ShotLogger({ game }: { game: Game }) {
   const scoring = useScoring(game);
   const isFocused = useIsFocused();
+  const canPresentModal = useCanPresentModal();
   const isTablet = useIsTablet();
   const isCompact = useWindowDimensions().height / useFontScale() < FULL_SCOREBOARD_MIN_HEIGHT;
 
@@ -46,7 +47,7 @@ export function ShotLogger({ game }: { game: Game }) {
         <ShotChoiceGrid shotEntry={scoring.shotEntry} isCompact={isCompact} />
         <ScoringToolbar gameId={game.id} scoring={scoring} />
       </DoubleTapGuard>
-      {isFocused && <ScoringPromptSheet game={game} scoring={scoring} />}
+      {canPresentModal && <ScoringPromptSheet game={game} scoring={scoring} />}
       {isFocused && <KeepAwake />}
     </View>
   );

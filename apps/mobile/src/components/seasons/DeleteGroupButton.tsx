@@ -8,7 +8,7 @@ import {
   useDeleteGroup,
   useGroupResults,
 } from "../../queries/gameGroupQueries";
-import { Button, ConfirmDialog, useShowToast } from "../common";
+import { Button, ConfirmDialog, useExclusiveAction, useShowToast } from "../common";
 
 type DeleteGroupButtonProps = {
   type: GameGroupType;
@@ -24,11 +24,12 @@ export function DeleteGroupButton({ type, groupId, name, onDeleted }: DeleteGrou
   const results = useGroupResults().data?.[groupId];
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function handleDeleted(): void {
+  const confirmDelete = useExclusiveAction<void>(async () => {
+    await deleteGroup.mutateAsync(groupId);
     setIsConfirming(false);
     showToast(t(`${type}.deleted`));
     onDeleted();
-  }
+  });
 
   return (
     <>
@@ -49,7 +50,7 @@ export function DeleteGroupButton({ type, groupId, name, onDeleted }: DeleteGrou
         confirmLabel={t("common:actions.delete")}
         isLoading={deleteGroup.isPending}
         onCancel={() => setIsConfirming(false)}
-        onConfirm={() => deleteGroup.mutate(groupId, { onSuccess: handleDeleted })}
+        onConfirm={confirmDelete}
       />
     </>
   );

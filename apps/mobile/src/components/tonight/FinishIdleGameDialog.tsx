@@ -2,7 +2,7 @@ import type { Game } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
 
 import { useGameCommand } from "../../queries/gameQueries";
-import { ConfirmDialog } from "../common";
+import { ConfirmDialog, useExclusiveAction } from "../common";
 import { formatFinishQuestion } from "../game";
 
 type FinishIdleGameDialogProps = { game: Game; isVisible: boolean; onCancel: () => void };
@@ -12,6 +12,7 @@ export function FinishIdleGameDialog({ game, isVisible, onCancel }: FinishIdleGa
   const { t } = useTranslation(["game", "tonight"]);
   const { formatShortDate, formatTime } = useFormatters();
   const command = useGameCommand(game.id);
+  const runCommand = useExclusiveAction(command.mutateAsync);
 
   return (
     <ConfirmDialog
@@ -25,7 +26,7 @@ export function FinishIdleGameDialog({ game, isVisible, onCancel }: FinishIdleGa
       confirmLabel={t("finish.action")}
       isLoading={command.isPending}
       onCancel={onCancel}
-      onConfirm={() => command.mutate({ type: "finishGame" })}
+      onConfirm={() => runCommand({ type: "finishGame" })}
     />
   );
 }
