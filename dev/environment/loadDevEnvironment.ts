@@ -1,11 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Database } from "@shotstone/mobile/src/db/database";
-import { openExpoDatabase } from "@shotstone/mobile/src/db/openExpoDatabase";
 import { systemServices } from "@shotstone/mobile/src/services/systemServices";
 import { reloadAppAsync } from "expo";
 import { Platform } from "react-native";
 
 import { createDevEnvironment, type DevEnvironment } from "./createDevEnvironment";
+import { clearDatabase, openDevDatabase } from "./devDatabase";
 import { SCENARIO_NAMES, type ScenarioName } from "./scenarios";
 
 const SESSION_KEY = "dev.session";
@@ -34,26 +33,12 @@ function saveSession(session: DevSession): Promise<void> {
   return AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
 }
 
-async function clearDatabase(database: Database): Promise<void> {
-  await database.runTransaction(async (transaction) => {
-    const tables = await transaction.queryRows<{ name: string }>(
-      "SELECT name FROM sqlite_schema WHERE type = 'table'",
-    );
-    for (const { name } of tables) await transaction.runScript(`DELETE FROM ${name}`);
-  });
-  if (Platform.OS === "web") {
-    // A private window pays per file operation; with 4 KB pages, seeding 2,000 games takes minutes.
-    await database.queryRows("PRAGMA page_size = 65536");
-    await database.queryRows("VACUUM");
-  }
-}
-
 /** Continues the stored scenario, or starts over if `?scenario=` names another. */
 export async function loadDevEnvironment(): Promise<DevEnvironment> {
   const session = await loadSession();
   // In a browser, expo-sqlite cannot open two databases in parallel.
-  const phoneDatabase = await openExpoDatabase("dev-phone.db");
-  const watchDatabase = await openExpoDatabase("dev-watch.db");
+  const phoneDatabase = await openDevDatabase("dev-phone.db");
+  const watchDatabase = await openDevDatabase("dev-watch.db");
   if (session.seedTime === null) {
     await AsyncStorage.multiRemove(await AsyncStorage.getAllKeys());
     await clearDatabase(phoneDatabase);

@@ -2,7 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getRandomValues } from "expo-crypto";
 import { v4 as createRandomUuid } from "uuid";
 
-import { openExpoDatabase } from "../db/openExpoDatabase";
+import { initializeDatabase } from "../db/initializeDatabase";
+import { openExpoConnection } from "../db/openExpoConnection";
 import type { AppServices } from "./appServices";
 import { captureImage } from "./captureImage";
 import { SystemDatePicker } from "./SystemDatePicker";
@@ -11,7 +12,7 @@ import { systemShareSheet } from "./systemShareSheet";
 
 /** The services that every phone provides, with no cloud or store account. */
 export const systemServices: Omit<AppServices, "cloudStore" | "purchases"> = {
-  openDatabase: () => openExpoDatabase("shotstone.db"),
+  openDatabase: async () => initializeDatabase(await openExpoConnection("shotstone.db")),
   keyValueStorage: AsyncStorage,
   clock: { getTime: () => Date.now() },
   createId: () => createRandomUuid({ random: getRandomValues(new Uint8Array(16)) }),

@@ -1,16 +1,15 @@
 import { openDatabaseAsync } from "expo-sqlite";
 
-import type { Database } from "./database";
-import { initializeDatabase } from "./initializeDatabase";
+import type { SqlConnection } from "./database";
 
-export async function openExpoDatabase(fileName: string): Promise<Database> {
+export async function openExpoConnection(fileName: string): Promise<SqlConnection> {
   const sqlite = await openDatabaseAsync(fileName);
-  return initializeDatabase({
+  return {
     queryRows: (sql, parameters = []) => sqlite.getAllAsync(sql, parameters),
     async runStatement(sql, parameters = []) {
       await sqlite.runAsync(sql, parameters);
     },
     runScript: (sql) => sqlite.execAsync(sql),
     close: () => sqlite.closeAsync(),
-  });
+  };
 }
