@@ -7,8 +7,7 @@ import { Platform } from "react-native";
 const BROWSER_PRAGMAS = `
   PRAGMA page_size = 65536;
   PRAGMA cache_size = -65536;
-  PRAGMA temp_store = MEMORY;
-  PRAGMA locking_mode = EXCLUSIVE;`;
+  PRAGMA temp_store = MEMORY;`;
 
 export async function openDevDatabase(fileName: string): Promise<Database> {
   const connection = await openExpoConnection(fileName);

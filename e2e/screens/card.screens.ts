@@ -4,7 +4,7 @@ import { openCard } from "../support/card";
 import { defineScreenStates } from "../support/defineScreenStates";
 import { openSeasons, selectOption } from "../support/games";
 import { pressButton } from "../support/scoring";
-import { openTab, test } from "../support/test";
+import { openTab } from "../support/test";
 
 function openFilteredCard(filterName: string, optionName: string) {
   return async (page: Page) => {
@@ -44,24 +44,9 @@ defineScreenStates("card", [
       await page.getByText("Your card starts here.").waitFor();
     },
   },
+  {
+    name: "2000-games",
+    scenario: "largeDataset",
+    navigate: openFilteredCard("Season", "All seasons"),
+  },
 ]);
-
-test.describe("with a browser profile on disk", () => {
-  test.slow();
-  // The default context keeps its files in memory, where seeding 2,000 games times out.
-  test.use({
-    async context({ playwright }, use) {
-      const context = await playwright.chromium.launchPersistentContext("");
-      await use(context);
-      await context.close();
-    },
-  });
-
-  defineScreenStates("card", [
-    {
-      name: "2000-games",
-      scenario: "largeDataset",
-      navigate: openFilteredCard("Season", "All seasons"),
-    },
-  ]);
-});
