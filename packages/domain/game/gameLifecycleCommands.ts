@@ -8,7 +8,7 @@ import type { SyncRecord } from "../record/syncRecord";
 import { formatTimestamp } from "../time/timestamp";
 import { assertCanCorrect, assertValidPlannedEnds } from "./gameAssertions";
 import { GameCommandError } from "./gameCommandError";
-import { getActivityState, getClosedEnds } from "./gameProgress";
+import { getActivityState, hasRecordedPlay } from "./gameProgress";
 import type { GameRecord, GameSetup } from "./gameRecord";
 import { applyGameChanges, type GameRecords } from "./gameRecords";
 import { readGame } from "./readGame";
@@ -78,9 +78,8 @@ export function finishGame(records: GameRecords, context: CommandContext): SyncR
     );
   }
 
-  const hasPlay = getClosedEnds(game).length > 0 || game.shots.length > 0;
   const changes: Partial<GameRecord> = {
-    status: hasPlay ? "final" : "abandoned",
+    status: hasRecordedPlay(game) ? "final" : "abandoned",
     endedAt: isIdle ? game.lastActivityAt : formatTimestamp(context.now),
   };
   return [reviseGame(records.game, changes, context)];

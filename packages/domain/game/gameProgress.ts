@@ -14,6 +14,11 @@ export function getClosedEnds(game: Game): End[] {
   return game.ends.filter((end) => end.scorer !== null);
 }
 
+/** False for a game that finishing would abandon. */
+export function hasRecordedPlay(game: Game): boolean {
+  return getClosedEnds(game).length > 0 || game.shots.length > 0;
+}
+
 /** Returns the number of the open end, or of the end that would be played next. */
 export function getCurrentEndNumber(game: Game): number {
   return game.openEnd?.number ?? game.ends.length + 1;

@@ -1,17 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { ALL_TIME_FILTER, type CardFilter } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
-import Plus from "lucide-react-native/icons/plus";
 
 import { Button, EmptyState } from "../common";
-import { HouseIllustration } from "../game";
+import { AddPastGameButton, HouseIllustration } from "../game";
 
 type EmptyCardProps = { filter: CardFilter; onChangeFilter: (filter: CardFilter) => void };
 
 export function EmptyCard({ filter, onChangeFilter }: EmptyCardProps) {
   const { t } = useTranslation("card");
-  const navigation = useNavigation();
 
   if (filter.seasonId || filter.leagueId) {
     return (
@@ -30,12 +27,7 @@ export function EmptyCard({ filter, onChangeFilter }: EmptyCardProps) {
       title={t("empty.title")}
       message={t("empty.message")}
     >
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label={t("empty.action")}
-        onPress={() => navigation.navigate("AddPastGame")}
-      />
+      <AddPastGameButton />
     </EmptyState>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { Card } from "../common";
+import { useShootingText } from "../game";
 import { FigureTile } from "./FigureTile";
-import { useShootingText } from "./useShootingText";
 
 function PhaseTile({ counts, phase }: { counts: GameCounts; phase: GamePhase }) {
   const { t } = useTranslation("card");

@@ -10,10 +10,9 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "../common";
-import { formatRecord } from "../game";
+import { formatRecord, useShootingText } from "../game";
 import { describeRecord } from "./describeRecord";
 import { ShotMarkerIcon } from "./ShotMarker";
-import { useShootingText } from "./useShootingText";
 
 type FigureProps = {
   value: string;
@@ -56,7 +55,7 @@ function CallFigure({ counts, call }: { counts: GameCounts; call: ShotCall }) {
 }
 
 export function PlayerFigures({ counts }: { counts: GameCounts }) {
-  const { t } = useTranslation("card");
+  const { t } = useTranslation(["card", "games"]);
   const hasShots = calculateShooting(counts).shotCount > 0;
 
   return (
@@ -65,7 +64,7 @@ export function PlayerFigures({ counts }: { counts: GameCounts }) {
       <Figure
         value={formatRecord(counts)}
         label={t("record.title")}
-        detail={t("gameCount", { count: countGames(counts) })}
+        detail={t("games:gameCount", { count: countGames(counts) })}
         accessibilityLabel={describeRecord(t, t("record.title"), counts)}
       />
     </View>

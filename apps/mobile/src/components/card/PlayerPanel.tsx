@@ -3,14 +3,12 @@ import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import type { PlayerCard } from "../../repositories/history/cardRepository";
-import { FadeIn, Text } from "../common";
-import { ScoreboardPanel } from "../game";
+import { FadeIn, joinLabels, Text } from "../common";
+import { ScoreboardPanel, useShootingText } from "../game";
 import { describeHouse, formatHouseCaption } from "./houseText";
-import { joinLabels } from "./joinLabels";
 import { PlayerFigures } from "./PlayerFigures";
 import { SeasonChangeLabel } from "./SeasonChangeLabel";
 import { ShotHouse } from "./ShotHouse";
-import { useShootingText } from "./useShootingText";
 
 function PlayerHeader({ card: { profile, counts, seasonChange } }: { card: PlayerCard }) {
   const { t } = useTranslation("card");

@@ -3,9 +3,8 @@ import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { Card, Text } from "../common";
-import { formatRecord } from "../game";
+import { formatRecord, useShootingText } from "../game";
 import { describeRecord } from "./describeRecord";
-import { useShootingText } from "./useShootingText";
 
 function PositionRow({ value: position, counts }: GameSplit<Position>) {
   const { t } = useTranslation(["card", "game"]);

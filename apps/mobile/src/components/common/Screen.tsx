@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Text } from "./Text";
 import { useRefreshControl } from "./useRefreshControl";
 
-const WIDTH_CLASS_NAMES = { readable: "max-w-2xl", wide: "max-w-6xl", full: "" };
+const WIDTH_CLASS_NAMES = { readable: "max-w-2xl", wide: "max-w-6xl" };
 
 type ScreenProps = {
   /** The large title of a tab. A stack screen renders `StackHeader` instead. */

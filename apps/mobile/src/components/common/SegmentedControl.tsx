@@ -6,8 +6,6 @@ import { Text } from "./Text";
 
 type SegmentedControlProps<Value> = {
   label: string;
-  /** Keeps `label` for the screen reader only. */
-  isLabelHidden?: boolean;
   options: readonly Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
@@ -15,14 +13,13 @@ type SegmentedControlProps<Value> = {
 
 export function SegmentedControl<Value>({
   label,
-  isLabelHidden = false,
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
     <View className="gap-1.5">
-      {!isLabelHidden && <FieldLabel label={label} />}
+      <FieldLabel label={label} />
       <View
         role="radiogroup"
         aria-label={label}

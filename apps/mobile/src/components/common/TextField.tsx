@@ -1,11 +1,11 @@
 import { useTranslation } from "@shotstone/i18n";
-import { type Ref, useContext } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import type { Ref } from "react";
+import { type TextInput, type TextInputProps, View } from "react-native";
 
-import { FONT_FAMILIES, FontScaleLimit, TEXT_VARIANTS, useThemeColors } from "../../theme";
 import { FieldError } from "./FieldError";
 import { FieldLabel } from "./FieldLabel";
 import { Text } from "./Text";
+import { ThemedTextInput } from "./ThemedTextInput";
 
 /** The fraction of `lengthLimit` from which the remaining count is shown. */
 const COUNTER_THRESHOLD = 0.75;
@@ -32,9 +32,6 @@ type TextFieldProps = Omit<TextInputProps, "maxLength" | "style" | "className"> 
 };
 
 export function TextField({ label, error, lengthLimit, ...inputProps }: TextFieldProps) {
-  const colors = useThemeColors();
-  const scaleLimit = useContext(FontScaleLimit);
-
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center justify-between">
@@ -43,20 +40,12 @@ export function TextField({ label, error, lengthLimit, ...inputProps }: TextFiel
           <LengthCounter length={inputProps.value.trim().length} lengthLimit={lengthLimit} />
         )}
       </View>
-      <TextInput
+      <ThemedTextInput
         aria-label={label}
         accessibilityHint={error}
-        maxFontSizeMultiplier={scaleLimit}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.accent}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         {...inputProps}
         className={`rounded-button border bg-surface px-4 py-3 ${inputProps.multiline ? "max-h-56 min-h-28" : "min-h-12"} ${error ? "border-danger" : "border-border focus:border-text"}`}
-        style={{
-          color: colors.text,
-          fontFamily: FONT_FAMILIES.regular,
-          fontSize: TEXT_VARIANTS.body.size,
-        }}
       />
       <FieldError error={error} />
     </View>

@@ -8,26 +8,26 @@ import {
   type ShotCall,
   type ShotTurn,
 } from "@shotstone/domain";
-import { useFormatters, useTranslation } from "@shotstone/i18n";
+import { useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { Card, Text } from "../common";
+import { useShootingText } from "./useShootingText";
 
 type CellProps = { counts: GameCounts; call: ShotCall; turn: ShotTurn; bestPercent: number };
 
 function Cell({ counts, call, turn, bestPercent }: CellProps) {
   const { t } = useTranslation("game");
   const shooting = calculateShooting(counts, getShotType(call, turn));
-  const percent = useFormatters().formatPercent(shooting.percent);
-  const shots = t("shotCount", { count: shooting.shotCount });
   const split = `${t(`call.${call}`)}, ${t(`turn.${turn}`).toLowerCase()}`;
+  const { percent, shots, accessibilityLabel } = useShootingText(split, shooting);
   const isBest = bestPercent > 0 && shooting.percent === bestPercent;
 
   return (
     <View
       accessible
       role="img"
-      aria-label={t("shooting.splitLabel", { split, percent, shots })}
+      aria-label={accessibilityLabel}
       className={`flex-1 items-center rounded-tile py-2 ${isBest ? "bg-accent-tint" : "bg-surface-secondary"}`}
     >
       <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>

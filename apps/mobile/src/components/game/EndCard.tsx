@@ -14,13 +14,11 @@ type EndCardProps = {
   end: End;
   isOpen?: boolean;
   onPressShot?: (shot: ShotRecord) => void;
-  /** A control rendered after the end's score. */
-  action?: ReactNode;
   /** Rendered below the shots. */
   children?: ReactNode;
 };
 
-export function EndCard({ end, isOpen = false, onPressShot, action, children }: EndCardProps) {
+export function EndCard({ end, isOpen = false, onPressShot, children }: EndCardProps) {
   const { t } = useTranslation("game");
   const tileClassName = useFontScale() > MAX_TWO_COLUMN_FONT_SCALE ? "w-full p-1" : "w-1/2 p-1";
   const title = t("end.title", { number: end.number });
@@ -43,7 +41,6 @@ export function EndCard({ end, isOpen = false, onPressShot, action, children }: 
         ) : (
           <Pill label={outcome} tone={end.scorer === "us" ? "accent" : "neutral"} />
         )}
-        {action}
       </View>
       {end.shots.length > 0 && (
         <View className="-m-1 flex-row flex-wrap">

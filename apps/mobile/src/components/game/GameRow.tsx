@@ -2,7 +2,7 @@ import { calculateShooting, type GameSummary } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { Pressable, type PressableProps, View } from "react-native";
 
-import { Text } from "../common";
+import { joinLabels, Text } from "../common";
 import { ResultBadge } from "./ResultBadge";
 
 type GameRowProps = Omit<PressableProps, "children" | "className"> & {
@@ -23,9 +23,7 @@ export function GameRow({ game, leagueName, isSelected = false, ...pressableProp
   const result = game.status === "live" ? "live" : game.result;
   const title =
     game.opponent ?? capitalizeFirstLetter(`${formatWeekday(startedAt)}, ${formatTime(startedAt)}`);
-  const subtitle = [formatShortDate(startedAt), game.event ?? leagueName]
-    .filter(Boolean)
-    .join(" · ");
+  const subtitle = joinLabels([formatShortDate(startedAt), game.event ?? leagueName]);
   const score = `${game.pointsFor}–${game.pointsAgainst}`;
   const { percent } = calculateShooting(game);
   const shooting = percent === null ? null : formatPercent(percent);

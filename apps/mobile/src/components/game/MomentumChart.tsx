@@ -6,7 +6,9 @@ import { View } from "react-native";
 import { FontScaleLimit } from "../../theme";
 import { createLinearScale, FadeIn, Text } from "../common";
 import { MomentumPlot, type PlottedPoint } from "./MomentumPlot";
+import { calculateMomentumDomain, formatScoreDifference } from "./momentumScale";
 
+const CHART_HEIGHT = 124;
 const MAX_LABEL_COUNT = 11;
 const LABEL_WIDTH = 32;
 const LABEL_HEIGHT = 16;
@@ -39,16 +41,15 @@ function MarginLabel({ point, zeroY }: { point: PlottedPoint; zeroY: number }) {
         top: Math.min(point.y, zeroY) - TOP_MARGIN,
       }}
     >
-      {`${isAhead ? "+" : "−"}${Math.abs(point.scoreDifference)}`}
+      {formatScoreDifference(point.scoreDifference)}
     </Text>
   );
 }
 
-export function MomentumChart({ game, height = 124 }: { game: Game; height?: number }) {
+export function MomentumChart({ game }: { game: Game }) {
   const { t } = useTranslation("game");
   const [width, setWidth] = useState(0);
   const momentum = calculateMomentum(game);
-  const differences = momentum.map((point) => point.scoreDifference);
   const endCount = Math.max(game.ends.length, game.status === "live" ? game.plannedEnds : 1);
   const labelStep = Math.ceil(endCount / MAX_LABEL_COUNT);
   const endNumbers = Array.from(
@@ -57,10 +58,10 @@ export function MomentumChart({ game, height = 124 }: { game: Game; height?: num
   );
 
   const scaleX = createLinearScale([0, endCount], [2, width - LABEL_WIDTH / 2]);
-  const scaleY = createLinearScale(
-    [Math.min(-1, ...differences), Math.max(1, ...differences)],
-    [height - BOTTOM_MARGIN, TOP_MARGIN],
-  );
+  const scaleY = createLinearScale(calculateMomentumDomain(momentum), [
+    CHART_HEIGHT - BOTTOM_MARGIN,
+    TOP_MARGIN,
+  ]);
   const points = momentum.map((point) => ({
     ...point,
     x: scaleX(point.endNumber),
@@ -75,11 +76,11 @@ export function MomentumChart({ game, height = 124 }: { game: Game; height?: num
       role="img"
       aria-label={t("momentum.summary", { points: descriptions.join(" ") })}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      style={{ height }}
+      style={{ height: CHART_HEIGHT }}
     >
       {width > 0 && (
         <FadeIn offsetY={6}>
-          <MomentumPlot points={points} zeroY={scaleY(0)} width={width} height={height} />
+          <MomentumPlot points={points} zeroY={scaleY(0)} width={width} height={CHART_HEIGHT} />
           <FontScaleLimit value={1}>
             {endNumbers.map((endNumber) => (
               <Text
@@ -89,7 +90,7 @@ export function MomentumChart({ game, height = 124 }: { game: Game; height?: num
                 style={{
                   width: LABEL_WIDTH,
                   left: scaleX(endNumber) - LABEL_WIDTH / 2,
-                  top: height - LABEL_HEIGHT,
+                  top: CHART_HEIGHT - LABEL_HEIGHT,
                 }}
               >
                 {endNumber}

@@ -3,7 +3,6 @@ import {
   getCurrentEndNumber,
   getCurrentHammer,
   getGameDuration,
-  getOtherSide,
   isPastPlannedEnds,
   MINUTE_MS,
   type Side,
@@ -12,13 +11,8 @@ import { useFormatters, useTranslation } from "@shotstone/i18n";
 import Hammer from "lucide-react-native/icons/hammer";
 import { View } from "react-native";
 
-import type { ColorName } from "../../theme";
 import { Icon, Text } from "../common";
-
-function getScoreColor({ status, score }: Game, side: Side): ColorName {
-  if (status === "final" && score[side] < score[getOtherSide(side)]) return "textMuted";
-  return side === "us" ? "us" : "text";
-}
+import { getScoreColor } from "./getScoreColor";
 
 function LiveProgress({ game }: { game: Game }) {
   const { t } = useTranslation("game");

@@ -1,6 +1,5 @@
 import type { Game } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
-import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "../common";
@@ -28,11 +27,9 @@ type ScoreboardProps = {
   /** Replaces the clocks of a live game, or the date and sheet of a final one. */
   caption?: string;
   hasLegend?: boolean;
-  /** Rendered below the linescore. */
-  children?: ReactNode;
 };
 
-export function Scoreboard({ game, caption, hasLegend = false, children }: ScoreboardProps) {
+export function Scoreboard({ game, caption, hasLegend = false }: ScoreboardProps) {
   const DefaultCaption = game.status === "live" ? GameClocks : DateAndSheet;
 
   return (
@@ -46,7 +43,6 @@ export function Scoreboard({ game, caption, hasLegend = false, children }: Score
       <ScoreSummary game={game} />
       <Linescore game={game} />
       {hasLegend && <LinescoreLegend />}
-      {children}
     </ScoreboardPanel>
   );
 }

@@ -1,22 +1,20 @@
 import type { Shooting } from "@shotstone/domain";
-import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { useFontScale } from "../../theme";
 import { ProgressBar, Text } from "../common";
+import { useShootingText } from "./useShootingText";
 
 /** A labelled bar with its percentage and shot count. It wraps at large font scales. */
 export function ShootingRow({ label, shooting }: { label: string; shooting: Shooting }) {
-  const { t } = useTranslation("game");
   const fontScale = useFontScale();
-  const percent = useFormatters().formatPercent(shooting.percent);
-  const shots = t("shotCount", { count: shooting.shotCount });
+  const { percent, shots, accessibilityLabel } = useShootingText(label, shooting);
 
   return (
     <View
       accessible
       role="img"
-      aria-label={t("shooting.splitLabel", { split: label, percent, shots })}
+      aria-label={accessibilityLabel}
       className="flex-row flex-wrap items-center gap-x-1"
     >
       <Text size={15} style={{ minWidth: 78 * fontScale }}>

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { Text } from "../common";
 
-const BACKGROUND_CLASS_NAMES = {
+export const STATUS_CLASS_NAMES = {
   live: "bg-live",
   win: "bg-win",
   loss: "bg-white/15",
@@ -18,7 +18,7 @@ export function StatusPill({ game }: { game: Game }) {
 
   return (
     <View
-      className={`flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${BACKGROUND_CLASS_NAMES[status]}`}
+      className={`flex-row items-center gap-1.5 rounded-full px-2.5 py-1 ${STATUS_CLASS_NAMES[status]}`}
     >
       {status === "live" && <View className="h-1.5 w-1.5 rounded-full bg-white" />}
       <Text

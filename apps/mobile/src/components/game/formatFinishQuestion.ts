@@ -1,4 +1,4 @@
-import { type Game, getClosedEnds, getGameResult } from "@shotstone/domain";
+import { type Game, getGameResult, hasRecordedPlay } from "@shotstone/domain";
 import type { TFunction } from "@shotstone/i18n";
 
 /** English says "an 8–4 win" but "a 7–4 win". */
@@ -6,7 +6,7 @@ const VOWEL_SOUND_SCORES = [8, 11, 18];
 
 /** Returns the confirmation that states the result, such as "Finish as a 5–6 loss?". */
 export function formatFinishQuestion(t: TFunction<"game">, game: Game): string {
-  if (getClosedEnds(game).length === 0 && game.shots.length === 0) return t("finish.abandoned");
+  if (!hasRecordedPlay(game)) return t("finish.abandoned");
   const suffix = VOWEL_SOUND_SCORES.includes(game.score.us) ? "_vowel" : "";
   return t(`finish.${getGameResult(game.score)}${suffix}`, game.score);
 }

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useMatchingResults } from "../../queries/gameListQueries";
 import type { GameFilter } from "../../repositories/history/gameFilter";
 import { Button, Text } from "../common";
-import { RecordText } from "./RecordText";
+import { RecordText } from "../game";
 
 export function FilterSummary({ filter, onClear }: { filter: GameFilter; onClear: () => void }) {
   const { t } = useTranslation("games");

@@ -3,7 +3,7 @@ import { useFormatters } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { SectionHeader } from "../common";
-import { RecordText } from "./RecordText";
+import { RecordText } from "../game";
 
 export function MonthHeader({ month, results }: { month: string; results: ResultCounts }) {
   const { formatMonthAndYear } = useFormatters();

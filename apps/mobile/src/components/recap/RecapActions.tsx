@@ -1,26 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import type { Game } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
-import Pencil from "lucide-react-native/icons/pencil";
 import Share from "lucide-react-native/icons/share";
 
 import { IconButton } from "../common";
+import { EditDetailsButton } from "../game";
 
 export function RecapActions({ game }: { game: Game }) {
-  const { t } = useTranslation(["game", "common"]);
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const gameId = game.id;
 
   return (
     <>
-      <IconButton
-        icon={Pencil}
-        label={t("editDetails")}
-        onPress={() => navigation.navigate("GameDetails", { gameId })}
-      />
+      <EditDetailsButton gameId={gameId} />
       <IconButton
         icon={Share}
-        label={t("common:actions.share")}
+        label={t("actions.share")}
         onPress={() => navigation.navigate("Share", { gameId })}
       />
     </>

@@ -8,7 +8,7 @@ import { RecapActions } from "./RecapActions";
 import { RecapContent } from "./RecapContent";
 
 /** The recap beside the Games list on a tablet. It fills the rest of its row. */
-export function RecapPane({ gameId, onDeleted }: { gameId: string; onDeleted?: () => void }) {
+export function RecapPane({ gameId }: { gameId: string }) {
   const { t } = useTranslation("recap");
   const { data: game } = useGame(gameId);
 
@@ -21,7 +21,7 @@ export function RecapPane({ gameId, onDeleted }: { gameId: string; onDeleted?: (
         width="wide"
       >
         <GameLoader gameId={gameId}>
-          {(loadedGame) => <RecapContent game={loadedGame} onDeleted={onDeleted} />}
+          {(loadedGame) => <RecapContent game={loadedGame} />}
         </GameLoader>
       </Screen>
     </LayoutFrame>

@@ -1,16 +1,15 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useTranslation } from "@shotstone/i18n";
-import Pencil from "lucide-react-native/icons/pencil";
 import { useCallback } from "react";
 
 import type { StackScreenProps } from "../../navigation/routes";
 import { useGame } from "../../queries/gameQueries";
-import { IconButton, Screen, StackHeader } from "../common";
-import { GameLoader } from "../game";
+import { Screen, StackHeader } from "../common";
+import { EditDetailsButton, GameLoader } from "../game";
 import { ShotLogger } from "./ShotLogger";
 
 export function KeepScoreScreen({ route, navigation }: StackScreenProps<"KeepScore">) {
-  const { t } = useTranslation(["scoring", "game"]);
+  const { t } = useTranslation("scoring");
   const { gameId } = route.params;
   const status = useGame(gameId).data?.status;
   const isClosed = status === "final" || status === "abandoned";
@@ -24,16 +23,7 @@ export function KeepScoreScreen({ route, navigation }: StackScreenProps<"KeepSco
 
   return (
     <Screen width="wide">
-      <StackHeader
-        title={t("title")}
-        trailing={
-          <IconButton
-            icon={Pencil}
-            label={t("game:editDetails")}
-            onPress={() => navigation.navigate("GameDetails", { gameId })}
-          />
-        }
-      />
+      <StackHeader title={t("title")} trailing={<EditDetailsButton gameId={gameId} />} />
       <GameLoader gameId={gameId}>{(game) => <ShotLogger game={game} />}</GameLoader>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { type Game, getClosedEnds, getGameResult } from "@shotstone/domain";
+import { type Game, getClosedEnds, getGameResult, hasRecordedPlay } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 
 import { formatFinishQuestion } from "../game";
@@ -17,7 +17,7 @@ export function useFinishQuestion(game: Game, scoring: Scoring): FinishQuestion 
   const { t } = useTranslation(["game", "scoring", "common"]);
   const { prompt, openPrompt, closePrompt, finishGame } = scoring;
   const closedEndCount = getClosedEnds(game).length;
-  const isEmpty = closedEndCount === 0 && game.shots.length === 0;
+  const isEmpty = !hasRecordedPlay(game);
 
   const title = isEmpty ? t("scoring:finish.discardQuestion") : formatFinishQuestion(t, game);
   const finish: QuestionAction = isEmpty

@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 
 import { useFontScale } from "../../theme";
 import { IconButton, Text } from "../common";
-import { RecordText } from "../games/RecordText";
+import { RecordText } from "../game";
 
 /** Below this width, scaled with the text, the record moves under the name. */
 const MIN_NAME_WIDTH = 96;

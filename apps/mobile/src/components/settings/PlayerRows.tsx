@@ -5,7 +5,7 @@ import User from "lucide-react-native/icons/user";
 
 import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import { useProfile } from "../../queries/profileQueries";
-import { ListGroup, ListRow } from "../common";
+import { joinLabels, ListGroup, ListRow } from "../common";
 
 /** The rows that open the profile and the seasons, each with a summary of its content. */
 export function PlayerRows() {
@@ -24,13 +24,13 @@ export function PlayerRows() {
       <ListRow
         icon={User}
         title={profile?.displayName ?? t("profile.title")}
-        subtitle={profileParts.filter(Boolean).join(" · ") || t("profile.prompt")}
+        subtitle={joinLabels(profileParts) || t("profile.prompt")}
         onPress={() => navigation.navigate("Profile")}
       />
       <ListRow
         icon={Calendar}
         title={t("seasons.title")}
-        subtitle={seasonParts.filter(Boolean).join(" · ") || t("seasons.prompt")}
+        subtitle={joinLabels(seasonParts) || t("seasons.prompt")}
         onPress={() => navigation.navigate("Seasons")}
       />
     </ListGroup>

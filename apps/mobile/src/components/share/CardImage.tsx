@@ -3,9 +3,9 @@ import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { formatHouseCaption } from "../card/houseText";
-import { joinLabels } from "../card/joinLabels";
 import { ShotHouse } from "../card/ShotHouse";
 import { ShotMarkerIcon } from "../card/ShotMarker";
+import { joinLabels } from "../common";
 import { HouseIllustration } from "../game";
 import { ImageFrame } from "./ImageFrame";
 import { ImageRecord } from "./ImageRecord";

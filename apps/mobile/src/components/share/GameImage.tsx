@@ -3,27 +3,20 @@ import {
   type Game,
   getCurrentEndNumber,
   getGameResult,
-  getOtherSide,
   type Side,
   summarizeGame,
 } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { View } from "react-native";
 
-import { joinLabels } from "../card/joinLabels";
+import { joinLabels } from "../common";
+import { getScoreColor, STATUS_CLASS_NAMES } from "../game";
 import { ImageFrame } from "./ImageFrame";
 import { ImageLinescore } from "./ImageLinescore";
 import { ImageMomentum } from "./ImageMomentum";
 import { ImageText } from "./ImageText";
 import type { GameImageContent } from "./imageContent";
 import { toPoints } from "./imageSize";
-
-const PILL_CLASS_NAMES = {
-  live: "bg-live",
-  win: "bg-win",
-  loss: "bg-white/15",
-  tie: "bg-white/15",
-};
 
 const TEAM_NAME_PROPS = {
   size: 48,
@@ -41,7 +34,7 @@ function GameHeader({ game, names }: GameImageContent) {
   return (
     <View className="flex-row items-center" style={{ minHeight: toPoints(96), gap: toPoints(40) }}>
       <View
-        className={`justify-center rounded-full ${PILL_CLASS_NAMES[status]}`}
+        className={`justify-center rounded-full ${STATUS_CLASS_NAMES[status]}`}
         style={{ height: toPoints(72), paddingHorizontal: toPoints(32) }}
       >
         <ImageText size={38} weight="bold" color={status === "win" ? "onWin" : "text"}>
@@ -69,14 +62,11 @@ function GameHeader({ game, names }: GameImageContent) {
 }
 
 function TeamScore({ game, side }: { game: Game; side: Side }) {
-  const hasLost = game.status === "final" && game.score[side] < game.score[getOtherSide(side)];
-  const sideColor = side === "us" ? "us" : "text";
-
   return (
     <ImageText
       size={230}
       weight="bold"
-      color={hasLost ? "textMuted" : sideColor}
+      color={getScoreColor(game, side)}
       className={`flex-1 ${side === "us" ? "text-left" : "text-right"}`}
     >
       {game.score[side]}

@@ -2,7 +2,7 @@ import { calculateMomentum, type Game } from "@shotstone/domain";
 import { View } from "react-native";
 
 import { createLinearScale } from "../common";
-import { MomentumPlot } from "../game";
+import { calculateMomentumDomain, formatScoreDifference, MomentumPlot } from "../game";
 import { calculateEndWidth, SIDE_COLUMN_WIDTH } from "./ImageLinescore";
 import { ImageText } from "./ImageText";
 import { CONTENT_WIDTH, toPoints } from "./imageSize";
@@ -16,14 +16,9 @@ const PIXELS_PER_UNIT = 3;
 /** The momentum chart, with each point under its end in the linescore, which serves as its axis. */
 export function ImageMomentum({ game }: { game: Game }) {
   const momentum = calculateMomentum(game);
-  const differences = momentum.map((point) => point.scoreDifference);
   const finalDifference = game.score.us - game.score.them;
-  const differenceLabel = `${finalDifference > 0 ? "+" : "−"}${Math.abs(finalDifference)}`;
   const endWidth = calculateEndWidth(game);
-  const scaleY = createLinearScale(
-    [Math.min(-1, ...differences), Math.max(1, ...differences)],
-    [HEIGHT - MARGIN, MARGIN],
-  );
+  const scaleY = createLinearScale(calculateMomentumDomain(momentum), [HEIGHT - MARGIN, MARGIN]);
   const points = momentum.map((point) => ({
     ...point,
     x: Math.max(0, SIDE_COLUMN_WIDTH + (point.endNumber - 0.5) * endWidth) / PIXELS_PER_UNIT,
@@ -51,7 +46,7 @@ export function ImageMomentum({ game }: { game: Game }) {
             top: toPoints(scaleY(finalDifference) - MARGIN),
           }}
         >
-          {differenceLabel}
+          {formatScoreDifference(finalDifference)}
         </ImageText>
       )}
     </View>

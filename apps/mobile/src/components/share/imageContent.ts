@@ -9,7 +9,7 @@ import {
 import type { TFunction } from "@shotstone/i18n";
 
 import type { PlayerCard } from "../../repositories/history/cardRepository";
-import { joinLabels } from "../card/joinLabels";
+import { joinLabels } from "../common";
 import { type HiddenNames, type ImageNames, removeHiddenNames } from "./removeHiddenNames";
 
 export type ShareSubject = { game: Game; profile: Profile } | { card: PlayerCard };
