@@ -87,6 +87,17 @@ test("closing a new league's sheet asks before discarding its name", async () =>
   expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
 });
 
+test("Keep editing returns to the new league's name", async () => {
+  await renderEmptyForm();
+  await pressButton("New league");
+  await enterText("Name", "Tuesday Mixed");
+  await pressButton("Close");
+
+  await pressButton("Keep editing");
+
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Tuesday Mixed");
+});
+
 describe("when a sync lands while typing", () => {
   beforeEach(async () => {
     const environment = await renderEmptyForm();

@@ -1,11 +1,19 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { buildGame } from "@shotstone/domain/testing/buildGame";
 import { screen, within } from "@testing-library/react-native";
 
+import { ServicesContext } from "../../services/ServicesContext";
 import { renderComponent } from "../../testing/renderComponent";
 import { Scoreboard } from ".";
 
 function renderScoreboard(gameOptions) {
-  renderComponent(<Scoreboard game={buildGame(gameOptions)} caption="" />);
+  renderComponent(
+    <ServicesContext value={{ clock: { getTime: () => 0 } }}>
+      <NavigationContainer>
+        <Scoreboard game={buildGame(gameOptions)} />
+      </NavigationContainer>
+    </ServicesContext>,
+  );
 }
 
 test.each([
@@ -49,9 +57,7 @@ test("an end beyond the planned ends is an extra end", () => {
 });
 
 test.each(["C", "Sheet C"])("the sheet %j is captioned Sheet C", (sheet) => {
-  const game = buildGame({ ends: [{ scorer: "blank" }], details: { sheet } });
-
-  renderComponent(<Scoreboard game={game} />);
+  renderScoreboard({ ends: [{ scorer: "blank" }], details: { sheet } });
 
   expect(screen.getByText("Thu, Jan 7 · Sheet C")).toBeOnTheScreen();
 });

@@ -24,20 +24,18 @@ function DateAndSheet({ game }: { game: Game }): string {
 
 type ScoreboardProps = {
   game: Game;
-  /** Replaces the clocks of a live game, or the date and sheet of a final one. */
-  caption?: string;
   hasLegend?: boolean;
 };
 
-export function Scoreboard({ game, caption, hasLegend = false }: ScoreboardProps) {
-  const DefaultCaption = game.status === "live" ? GameClocks : DateAndSheet;
+export function Scoreboard({ game, hasLegend = false }: ScoreboardProps) {
+  const Caption = game.status === "live" ? GameClocks : DateAndSheet;
 
   return (
     <ScoreboardPanel>
       <View className="-mb-1 flex-row items-center gap-2">
         <StatusPill game={game} />
         <Text variant="secondary" numberOfLines={2} className="flex-1 text-right">
-          {caption ?? <DefaultCaption game={game} />}
+          <Caption game={game} />
         </Text>
       </View>
       <ScoreSummary game={game} />

@@ -4,7 +4,7 @@ import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
 import { finishAfterOneEnd, selectRadio } from "../../testing/scoring";
 
-test("the game starts with the chosen length and hammer", async () => {
+test("the game starts with the chosen length", async () => {
   await renderApp("noGames");
   await pressButton("Keep score on this phone");
   await selectRadio("10 ends");
@@ -12,7 +12,17 @@ test("the game starts with the chosen length and hammer", async () => {
   await pressButton("Them, they have the hammer");
 
   await screen.findByText("What was the call?");
+
   expect(screen.getByText("End 1 of 10")).toBeOnTheScreen();
+});
+
+test("the game starts with the chosen hammer", async () => {
+  await renderApp("noGames");
+  await pressButton("Keep score on this phone");
+
+  await pressButton("Them, they have the hammer");
+  await screen.findByText("What was the call?");
+
   expect(screen.getByLabelText("Hammer: Them")).toBeOnTheScreen();
 });
 
