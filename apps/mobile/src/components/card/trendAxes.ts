@@ -3,7 +3,7 @@ import type { TrendPoint } from "@shotstone/domain";
 const TICK_STEP = 10;
 const MIN_AXIS_SPAN = 20;
 
-export const DATE_LABEL_WIDTH = 34;
+const DATE_LABEL_WIDTH = 34;
 
 export type DateLabel = { text: string; x: number };
 
