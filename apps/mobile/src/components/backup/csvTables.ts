@@ -7,8 +7,12 @@ import {
   type GameCounts,
   getGameResult,
   getLocalDate,
+  SHOT_CALLS,
   SHOT_POINTS,
+  SHOT_RESULTS,
+  SHOT_TURNS,
   type ShotRecord,
+  SIDES,
   type Side,
   summarizeGame,
 } from "@shotstone/domain";
@@ -26,15 +30,34 @@ export type CsvTable = { header: string[]; buildRows(game: ExportedGame): CsvVal
 
 type Column<Source> = [title: string, getValue: (source: Source) => CsvValue];
 
+/** Each row starts with the game's common columns, which are computed once per game. */
 function createTable<Source>(
+  t: CsvTranslator,
   columns: Column<Source>[],
-  listSources: (game: ExportedGame) => Source[],
+  listSources: (game: Game) => Source[],
 ): CsvTable {
+  const commonColumns = createCommonColumns(t);
   return {
-    header: columns.map(([title]) => title),
-    buildRows: (game) =>
-      listSources(game).map((source) => columns.map(([, getValue]) => getValue(source))),
+    header: [...commonColumns, ...columns].map(([title]) => title),
+    buildRows(exportedGame) {
+      const commonValues = commonColumns.map(([, getValue]) => getValue(exportedGame));
+      return listSources(exportedGame.game).map((source) => [
+        ...commonValues,
+        ...columns.map(([, getValue]) => getValue(source)),
+      ]);
+    },
   };
+}
+
+/** Translates each value once, because a translation per cell would dominate a large export. */
+function createLabels<Value extends string>(
+  values: readonly Value[],
+  translateValue: (value: Value) => string,
+): Record<Value, string> {
+  return Object.fromEntries(values.map((value) => [value, translateValue(value)])) as Record<
+    Value,
+    string
+  >;
 }
 
 function createCommonColumns(t: CsvTranslator): Column<ExportedGame>[] {
@@ -61,9 +84,9 @@ function formatEnds(game: Game, side: Side): string {
 
 /** One row per game. The score takes two columns, because a spreadsheet reads 8-4 as a date. */
 export function createGamesTable(t: CsvTranslator): CsvTable {
-  return createTable<ExportedGame & { counts: GameCounts }>(
+  return createTable<{ game: Game; counts: GameCounts }>(
+    t,
     [
-      ...createCommonColumns(t),
       [t("csv.result"), ({ game }) => t(`game:result.${getGameResult(game.score)}`)],
       [t("csv.pointsFor"), ({ game }) => game.score.us],
       [t("csv.pointsAgainst"), ({ game }) => game.score.them],
@@ -88,27 +111,29 @@ export function createGamesTable(t: CsvTranslator): CsvTable {
       [t("csv.notes"), ({ game }) => game.details.notes],
       [t("csv.gameId"), ({ game }) => game.id],
     ],
-    (exportedGame) => [{ ...exportedGame, counts: summarizeGame(exportedGame.game) }],
+    (game) => [{ game, counts: summarizeGame(game) }],
   );
 }
 
 /** One row per shot. */
 export function createShotsTable(t: CsvTranslator): CsvTable {
-  return createTable<ExportedGame & { end: End; shot: ShotRecord }>(
+  const sideLabels = createLabels(SIDES, (side) => t(`game:side.${side}`));
+  const callLabels = createLabels(SHOT_CALLS, (call) => t(`game:call.${call}`));
+  const turnLabels = createLabels(SHOT_TURNS, (turn) => t(`game:turn.${turn}`));
+  const resultLabels = createLabels(SHOT_RESULTS, (result) => t(`game:rating.${result}`));
+
+  return createTable<{ game: Game; end: End; shot: ShotRecord }>(
+    t,
     [
-      ...createCommonColumns(t),
       [t("csv.end"), ({ end }) => end.number],
-      [t("csv.hammer"), ({ end }) => t(`game:side.${end.hammer}`)],
+      [t("csv.hammer"), ({ end }) => sideLabels[end.hammer]],
       [t("csv.shotNumber"), ({ end, shot }) => end.shots.indexOf(shot) + 1],
-      [t("csv.call"), ({ shot }) => t(`game:call.${shot.call}`)],
-      [t("csv.turn"), ({ shot }) => t(`game:turn.${shot.turn}`)],
-      [t("csv.result"), ({ shot }) => t(`game:rating.${shot.result}`)],
+      [t("csv.call"), ({ shot }) => callLabels[shot.call]],
+      [t("csv.turn"), ({ shot }) => turnLabels[shot.turn]],
+      [t("csv.result"), ({ shot }) => resultLabels[shot.result]],
       [t("csv.shotPoints"), ({ shot }) => SHOT_POINTS[shot.result]],
       [t("csv.gameId"), ({ game }) => game.id],
     ],
-    (exportedGame) =>
-      exportedGame.game.ends.flatMap((end) =>
-        end.shots.map((shot) => ({ ...exportedGame, end, shot })),
-      ),
+    (game) => game.ends.flatMap((end) => end.shots.map((shot) => ({ game, end, shot }))),
   );
 }

@@ -1,12 +1,12 @@
 import {
   addPastGame,
-  assignSeasonAndLeague,
   type CommandContext,
   flattenGameRecords,
   type Game,
   type GameCommand,
   GameCommandError,
   type GameRecords,
+  type GameReferences,
   type GameSetup,
   type PastGameInput,
   readGame,
@@ -16,7 +16,6 @@ import {
 } from "@shotstone/domain";
 
 import type { SqlReader } from "../../db/database";
-import { loadSeasonsAndLeagues } from "../store/loadSeasonsAndLeagues";
 import type { LocalStore } from "../store/localStore";
 import { loadGameRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
@@ -26,7 +25,14 @@ export async function getGame(store: LocalStore, gameId: string): Promise<Game |
   const [records] = await loadGameRecords(store.database, [gameId]);
   if (!records || records.game.deleted) return null;
 
-  return assignSeasonAndLeague(readGame(records), await loadSeasonsAndLeagues(store.database));
+  const game = readGame(records);
+  // An abandoned game has no summary, and belongs to no season or league.
+  const [references = { seasonId: null, leagueId: null }] =
+    await store.database.queryRows<GameReferences>(
+      "SELECT season_id AS seasonId, league_id AS leagueId FROM game_summaries WHERE id = ?",
+      [gameId],
+    );
+  return { ...game, details: { ...game.details, ...references } };
 }
 
 async function saveNewGame(
