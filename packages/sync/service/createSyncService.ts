@@ -79,6 +79,8 @@ export async function createSyncService(options: SyncServiceOptions): Promise<Sy
     pullChanges: () => scheduler.runNow("pull"),
 
     async pushChanges() {
+      // With sync off the queue holds every record, and its size is not displayed.
+      if (!getState().enabled) return;
       await refreshCounts();
       if (getState().pendingCount > 0) scheduler.runAfterBackoff("push");
       await scheduler.waitUntilIdle();

@@ -31,7 +31,7 @@ export interface SyncService {
   syncNow(): Promise<void>;
   /** Downloads the changes since the last pull. Does not wait for a long upload. */
   pullChanges(): Promise<void>;
-  /** Uploads the queue without a listing. Call it after every local write, even with sync off. */
+  /** Uploads the queue without a listing. Call it after every local write. */
   pushChanges(): Promise<void>;
 
   /** Pulls every `intervalMs` while the app is in the foreground. Null ends polling. */
