@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { defineScreenStates } from "../support/defineScreenStates";
+import { toggleDevSwitch } from "../support/devPanel";
 import { startPhoneGame } from "../support/scoring";
 
 function waitForText(text: string | RegExp) {
@@ -17,6 +18,15 @@ defineScreenStates("tonight", [
   { name: "no-account", scenario: "noAccount", navigate: waitForText("Sign in to your device") },
   { name: "idle", scenario: "idleGame", navigate: waitForText("Finish game") },
   { name: "stale", scenario: "staleGame", navigate: waitForText("Finish as a 5–3 win?") },
+  {
+    name: "first-sync",
+    scenario: "newPhone",
+    navigate: async (page) => {
+      await toggleDevSwitch(page, "Slow cloud");
+      await page.getByRole("button", { name: "Turn on sync" }).click();
+      await page.getByText("Getting your games…").waitFor();
+    },
+  },
   {
     name: "scored-here",
     scenario: "finishedGame",
