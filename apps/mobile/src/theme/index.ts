@@ -2,6 +2,7 @@ export { FontScaleLimit, useFontScale } from "./FontScaleLimit";
 export { LayoutFrame, TABLET_MIN_WIDTH, useIsTablet, useLayoutWidth } from "./LayoutFrame";
 export { ThemeScope, useThemeColors, useThemeScheme } from "./ThemeScope";
 export {
+  ANIMATION_DURATION_MS,
   type ColorName,
   FONT_FAMILIES,
   type FontWeight,

@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { LayoutFrame, ThemeScope } from "../../theme";
-import { ToastProvider } from "../common";
+import { TapThroughGuard, ToastProvider } from "../common";
 import { LocaleProvider } from "./LocaleProvider";
 
 /** The contexts that the common components read. It fills its parent and needs no stored data. */
@@ -14,7 +14,9 @@ export function UiProviders({ children }: { children: ReactNode }) {
         <LocaleProvider>
           <ThemeScope className="flex-1 bg-background">
             <LayoutFrame>
-              <ToastProvider>{children}</ToastProvider>
+              <ToastProvider>
+                <TapThroughGuard>{children}</TapThroughGuard>
+              </ToastProvider>
             </LayoutFrame>
           </ThemeScope>
         </LocaleProvider>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 
-const DOUBLE_TAP_TIMEOUT_MS = 300;
+export const DOUBLE_TAP_TIMEOUT_MS = 300;
 
 type DoubleTapGuardProps = {
   /** Identifies the current controls. A new value restarts the timeout. */

@@ -36,6 +36,7 @@ export * from "./Spinner";
 export * from "./SplitView";
 export * from "./StackHeader";
 export * from "./SwitchRow";
+export { TapThroughGuard } from "./TapThroughGuard";
 export * from "./Text";
 export * from "./TextField";
 export * from "./ThemedTextInput";
