@@ -85,3 +85,16 @@ test.describe("during a game", () => {
     await expect(page.getByRole("heading", { name: "End 2 · Who scored?" })).toBeVisible();
   });
 });
+
+test("the day's second game shows its result without scrolling", async ({ page, openScenario }) => {
+  await openScenario("finishedGame");
+  await startPhoneGame(page, "Us");
+  await logShot(page, "Draw, out-turn, good");
+  await scoreEnds(page, ["Us 2"]);
+
+  await pressButton(page, "Finish game");
+  await pressButton(page.getByRole("dialog"), "Finish game");
+
+  await page.getByRole("button", { name: "Full recap" }).waitFor();
+  await expect(page.getByRole("img", { name: "Us: 2", exact: true })).toBeInViewport({ ratio: 1 });
+});

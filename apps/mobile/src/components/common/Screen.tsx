@@ -20,6 +20,8 @@ type ScreenProps = {
   hasTopInset?: boolean;
   /** When false, the content fills the screen without padding, for a list that scrolls itself. */
   isScrollable?: boolean;
+  /** Identifies the content. A new value starts it scrolled to the top. */
+  contentKey?: string;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 };
@@ -31,6 +33,7 @@ export function Screen({
   width = "readable",
   hasTopInset = title !== undefined,
   isScrollable = true,
+  contentKey,
   onRefresh,
   children,
 }: ScreenProps) {
@@ -62,6 +65,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
+          key={contentKey}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingBottom: contentInset }}

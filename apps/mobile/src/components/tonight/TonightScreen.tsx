@@ -22,6 +22,7 @@ export function TonightScreen() {
       title={t("tabs.Tonight")}
       trailing={game && <TonightActions game={game} />}
       width="wide"
+      contentKey={[game?.id, game?.status].join()}
       onRefresh={refreshGames}
     >
       <SyncBanner />
