@@ -53,6 +53,8 @@ export function Text({
           fontVariant: ["tabular-nums"],
           includeFontPadding: false,
           lineHeight,
+          // Both languages are left-to-right, even in a line that starts with a right-to-left name.
+          writingDirection: "ltr",
         },
         style,
       ]}

@@ -16,14 +16,23 @@ function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** A past game is entered by date alone, and is stored with no duration. */
+function hasStartTime({ status, startedAt, finishedAt }: GameSummary): boolean {
+  return status === "live" || finishedAt !== startedAt;
+}
+
 export function GameRow({ game, leagueName, isSelected = false, ...pressableProps }: GameRowProps) {
   const { t } = useTranslation("game");
   const { formatPercent, formatShortDate, formatTime, formatWeekday } = useFormatters();
   const { startedAt } = game;
   const result = game.status === "live" ? "live" : game.result;
+  const weekday = capitalizeFirstLetter(formatWeekday(startedAt));
   const title =
-    game.opponent ?? capitalizeFirstLetter(`${formatWeekday(startedAt)}, ${formatTime(startedAt)}`);
-  const subtitle = joinLabels([formatShortDate(startedAt), game.event ?? leagueName]);
+    game.opponent ?? (hasStartTime(game) ? `${weekday}, ${formatTime(startedAt)}` : weekday);
+  const subtitle = joinLabels([
+    formatShortDate(startedAt),
+    game.event ?? leagueName ?? (game.gameFormat === "doubles" && t("gameFormat.doubles")),
+  ]);
   const score = `${game.pointsFor}–${game.pointsAgainst}`;
   const { percent } = calculateShooting(game);
   const shooting = percent === null ? null : formatPercent(percent);
