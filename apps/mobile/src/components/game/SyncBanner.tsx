@@ -12,8 +12,8 @@ const MESSAGE_KEYS = {
   noAccount: "sync.noAccount",
   accountChanged: "sync.accountChanged",
   zoneDeleted: "sync.zoneDeleted",
-  cloudFull: "sync.error",
-  unavailable: "sync.error",
+  cloudFull: "sync.cloudFull",
+  unavailable: "sync.unavailable",
   refused: "sync.error",
   internalError: "sync.error",
 } as const;
