@@ -1,6 +1,5 @@
 import type { Ref } from "react";
-import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
+import { useWindowDimensions, View } from "react-native";
 
 import { useLayoutWidth } from "../../theme";
 import { CardImage } from "./CardImage";
@@ -25,7 +24,7 @@ type ImagePreviewProps = {
 export function ImagePreview({ content, imageRef }: ImagePreviewProps) {
   const description = useImageDescription(content);
   const maxWidth = useLayoutWidth() - HORIZONTAL_INSET;
-  const maxHeight = useSafeAreaFrame().height * MAX_HEIGHT_FRACTION;
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
   const scale = Math.min(maxWidth / FULL_SIZE.width, maxHeight / FULL_SIZE.height);
 
   return (

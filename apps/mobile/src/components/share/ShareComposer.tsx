@@ -6,6 +6,7 @@ import User from "lucide-react-native/icons/user";
 
 import { usePreference } from "../../queries/usePreference";
 import { Banner, Button, ListGroup, Screen, SwitchRow, Text } from "../common";
+import { AddNamePrompt } from "./AddNamePrompt";
 import { ImagePreview } from "./ImagePreview";
 import { buildImageContent, type ShareSubject } from "./imageContent";
 import { ShareFallback } from "./ShareFallback";
@@ -56,6 +57,7 @@ export function ShareComposer({ subject }: { subject: ShareSubject }) {
           isDisabled={isSharing}
         />
       </ListGroup>
+      {!isPlayerNameHidden && <AddNamePrompt />}
       <Text variant="caption" className="text-center">
         {t("privacy")}
       </Text>

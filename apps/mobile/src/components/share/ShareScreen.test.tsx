@@ -122,3 +122,14 @@ test("a failed capture shows a message", async () => {
 
   expect(await screen.findByText(/^The image couldn’t be shared/)).toBeOnTheScreen();
 });
+
+test("a name added from the composer appears in the image", async () => {
+  await renderApp("singleGame");
+  await openCardShare();
+
+  await pressButton("Add your name");
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Morgan");
+  await pressButton("Save");
+
+  expect(await screen.findByLabelText(/^Preview:.*Morgan/)).toBeOnTheScreen();
+});
