@@ -4,6 +4,9 @@ import { FieldLabel } from "./FieldLabel";
 import type { Option } from "./OptionSheet";
 import { Text } from "./Text";
 
+/** With more options, each segment is sized by its label so that the longest one fits. */
+const MAX_EQUAL_WIDTH_OPTIONS = 3;
+
 type SegmentedControlProps<Value> = {
   label: string;
   options: readonly Option<Value>[];
@@ -17,13 +20,16 @@ export function SegmentedControl<Value>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const widthClassName = options.length > MAX_EQUAL_WIDTH_OPTIONS ? "shrink grow" : "flex-1";
+  const unselectedClassName = value === null ? "bg-surface-secondary" : "bg-surface";
+
   return (
     <View className="gap-1.5">
       <FieldLabel label={label} />
       <View
         role="radiogroup"
         aria-label={label}
-        className="flex-row rounded-button border border-border bg-surface p-0.5"
+        className="flex-row gap-0.5 rounded-button border border-border bg-surface p-0.5"
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -33,7 +39,7 @@ export function SegmentedControl<Value>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              className={`min-h-11 flex-1 items-center justify-center rounded-tile p-1 active:opacity-60 ${isSelected ? "bg-primary" : "bg-surface"}`}
+              className={`min-h-11 items-center justify-center rounded-tile p-1 active:opacity-60 ${widthClassName} ${isSelected ? "bg-primary" : unselectedClassName}`}
             >
               <Text
                 size={15}

@@ -25,12 +25,16 @@ function FigureValue({ label, side, figure }: FigureValueProps) {
       accessible
       role="img"
       aria-label={spokenLabel}
-      className={`min-w-14 justify-center py-1.5 ${side === "us" ? "items-start" : "items-end"}`}
+      className={`min-w-14 max-w-[28%] justify-center py-1.5 ${side === "us" ? "items-start" : "items-end"}`}
     >
       <Text variant="heading" weight="bold">
         {value}
       </Text>
-      {ratio !== null && <Text variant="caption">{ratio}</Text>}
+      {ratio !== null && (
+        <Text variant="caption" className={side === "us" ? "" : "text-right"}>
+          {ratio}
+        </Text>
+      )}
     </View>
   );
 }
