@@ -40,6 +40,14 @@ describe("in a game won 8–4", () => {
     expect(screen.getByText("Delete end 8 and its 2 shots?")).toBeOnTheScreen();
   });
 
+  test("the header shows the corrected score", async () => {
+    await pressButton("Delete end 8");
+
+    await pressButton("Delete end");
+
+    expect(await screen.findByText("5–4")).toBeOnTheScreen();
+  });
+
   test("deleting an end removes its points", async () => {
     await pressButton("Delete end 8");
 
