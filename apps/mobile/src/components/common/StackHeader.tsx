@@ -9,6 +9,10 @@ type StackHeaderProps = {
   trailing?: ReactNode;
 };
 
+function HeaderItems({ children }: { children: ReactNode }) {
+  return <View className="flex-row items-center px-1">{children}</View>;
+}
+
 /** Configures the native header of the enclosing stack screen. */
 export function StackHeader({ title, leading, trailing }: StackHeaderProps) {
   const navigation = useNavigation();
@@ -16,10 +20,8 @@ export function StackHeader({ title, leading, trailing }: StackHeaderProps) {
   useLayoutEffect(() => {
     navigation.setOptions({
       title,
-      headerLeft: leading ? () => leading : undefined,
-      headerRight: trailing
-        ? () => <View className="flex-row items-center px-1">{trailing}</View>
-        : undefined,
+      headerLeft: leading ? () => <HeaderItems>{leading}</HeaderItems> : undefined,
+      headerRight: trailing ? () => <HeaderItems>{trailing}</HeaderItems> : undefined,
     });
   }, [navigation, title, leading, trailing]);
 

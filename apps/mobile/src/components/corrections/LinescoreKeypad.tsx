@@ -19,14 +19,17 @@ export function LinescoreKeypad({ gameFormat, ends, onChange }: LinescoreKeypadP
   const isFull = ends.length >= MAX_PLANNED_ENDS;
 
   return (
-    <DoubleTapGuard contentKey={String(ends.length)} className="gap-3">
+    <DoubleTapGuard contentKey={String(ends.length)} className="gap-2">
       {SIDES.map((side) => (
-        <View key={side} className="flex-row items-center gap-1">
+        <View
+          key={side}
+          className={`flex-row items-center gap-1 rounded-card p-1 ${side === "us" ? "bg-accent-tint" : "bg-danger-tint"}`}
+        >
           <Text
             weight="semibold"
             color={side === "us" ? "accent" : "danger"}
             maxFontSizeMultiplier={1.2}
-            className="w-14 pl-1"
+            className="w-14 text-center"
           >
             {t(`game:side.${side}`)}
           </Text>

@@ -4,21 +4,13 @@ import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
 import { useSaveDetailsDraft } from "../../queries/gameDetailsQueries";
-import { createFormResolver, FormScreen, Text } from "../common";
+import { createFormResolver, FormScreen, SectionHeader } from "../common";
 import { DetailsTextField } from "./DetailsTextField";
 import { GameHeading } from "./GameHeading";
 import { LeagueField } from "./LeagueField";
 import { NameField } from "./NameField";
 import { PositionField } from "./PositionField";
 import { SeasonField } from "./SeasonField";
-
-function FormSectionTitle({ title }: { title: string }) {
-  return (
-    <Text role="heading" variant="heading" className="px-1 pt-4">
-      {title}
-    </Text>
-  );
-}
 
 type GameDetailsFormProps = { game: Game; initialDraft: GameDetailsDraft };
 
@@ -45,10 +37,10 @@ export function GameDetailsForm({ game, initialDraft }: GameDetailsFormProps) {
         <NameField name="event" nextField="sheet" />
         <DetailsTextField name="sheet" nextField="notes" />
         <DetailsTextField name="notes" />
-        <FormSectionTitle title={t("sections.groups")} />
+        <SectionHeader title={t("sections.groups")} />
         <SeasonField gameStartedAt={game.startedAt} />
         <LeagueField />
-        <FormSectionTitle title={t("sections.team")} />
+        <SectionHeader title={t("sections.team")} />
         <NameField name="club" nextField="team" />
         <NameField name="team" />
         <PositionField />

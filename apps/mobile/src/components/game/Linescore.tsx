@@ -17,6 +17,8 @@ import { describeEndOutcome } from "./describeEndOutcome";
 // At a font scale of 1, ten ends fit between the pinned columns on a 320 pt screen.
 const MAX_FITTING_END_COUNT = 10;
 const MIN_END_WIDTH = 18.5;
+/** Separates two-digit headings, and leaves part of a column in view as a hint to scroll. */
+const SCROLLING_END_WIDTH = 22;
 const ROW_HEIGHT = 40;
 
 function describeColumn(t: TFunction<"game">, game: Game, column: LinescoreColumn): string {
@@ -86,9 +88,10 @@ function Column({ heading, isOpen = false, renderCell }: ColumnProps) {
 
 export function Linescore({ game }: { game: Game }) {
   const { t } = useTranslation("game");
-  const minWidth = MIN_END_WIDTH * useFontScale();
   const scrollViewRef = useRef<ScrollView>(null);
   const columns = buildLinescore(game);
+  const canOverflow = columns.length > MAX_FITTING_END_COUNT;
+  const minWidth = (canOverflow ? SCROLLING_END_WIDTH : MIN_END_WIDTH) * useFontScale();
 
   function revealOpenLastEnd(): void {
     if (columns.at(-1)?.isOpen) scrollViewRef.current?.scrollToEnd({ animated: false });
@@ -136,7 +139,7 @@ export function Linescore({ game }: { game: Game }) {
         accessible
         role="img"
         aria-label={t("linescore.totalLabel", game.score)}
-        className={`min-w-[13%] ${columns.length > MAX_FITTING_END_COUNT ? "border-white/20 border-l" : ""}`}
+        className={`min-w-[13%] ${canOverflow ? "border-white/20 border-l" : ""}`}
       >
         <Column
           heading={t("linescore.total")}

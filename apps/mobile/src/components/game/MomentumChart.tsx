@@ -26,8 +26,11 @@ function describePoint(
   });
 }
 
-/** The final margin, above the last point or above the zero line, where the plot never passes. */
-function MarginLabel({ point, zeroY }: { point: PlottedPoint; zeroY: number }) {
+/** The final margin, above both the last segment and the zero line, where the plot never passes. */
+function MarginLabel({ points, zeroY }: { points: PlottedPoint[]; zeroY: number }) {
+  const [previousPoint, point] = points.slice(-2);
+  if (!previousPoint || !point || point.scoreDifference === 0) return null;
+
   const isAhead = point.scoreDifference > 0;
   return (
     <Text
@@ -38,7 +41,7 @@ function MarginLabel({ point, zeroY }: { point: PlottedPoint; zeroY: number }) {
       style={{
         width: LABEL_WIDTH,
         left: point.x - LABEL_WIDTH / 2,
-        top: Math.min(point.y, zeroY) - TOP_MARGIN,
+        top: Math.min(previousPoint.y, point.y, zeroY) - TOP_MARGIN,
       }}
     >
       {formatScoreDifference(point.scoreDifference)}
@@ -67,7 +70,6 @@ export function MomentumChart({ game }: { game: Game }) {
     x: scaleX(point.endNumber),
     y: scaleY(point.scoreDifference),
   }));
-  const lastPoint = points.at(-1);
   const descriptions = momentum.slice(1).map((point) => describePoint(t, point));
 
   return (
@@ -96,9 +98,7 @@ export function MomentumChart({ game }: { game: Game }) {
                 {endNumber}
               </Text>
             ))}
-            {lastPoint && lastPoint.scoreDifference !== 0 && (
-              <MarginLabel point={lastPoint} zeroY={scaleY(0)} />
-            )}
+            <MarginLabel points={points} zeroY={scaleY(0)} />
           </FontScaleLimit>
         </FadeIn>
       )}
