@@ -3,7 +3,7 @@ import { expect, test } from "./support/test";
 
 test("the clocks of a live game run", async ({ page, openScenario }) => {
   await openScenario("liveGame");
-  const clocks = page.getByText(/^Game [\d:]+ · End [\d:]+$/);
+  const clocks = page.getByText(/^Game\s[\d:]+ · End\s[\d:]+$/);
   const initialText = await clocks.innerText();
 
   await expect(clocks).not.toHaveText(initialText);

@@ -34,7 +34,12 @@ function BrowserDatePicker({ label, date, maximumDate, onChange }: DatePickerPro
       required
       onChange={({ target }) => target.validity.valid && onChange(target.value)}
       className="min-h-12 rounded-xl bg-surface px-4"
-      style={{ colorScheme: "light dark", fontFamily: "Outfit_400Regular", fontSize: 16 }}
+      style={{
+        colorScheme: "light dark",
+        color: "CanvasText",
+        fontFamily: "Outfit_400Regular",
+        fontSize: 16,
+      }}
     />
   );
 }

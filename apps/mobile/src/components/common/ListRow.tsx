@@ -9,6 +9,8 @@ import { Text } from "./Text";
 type ListRowProps = {
   title: string;
   subtitle?: string;
+  /** Truncates `title` and `subtitle`, each at this many lines. */
+  numberOfLines?: number;
   icon?: IconComponent;
   iconColor?: ColorName;
   /** Secondary text before `trailing`. */
@@ -23,6 +25,7 @@ type ListRowProps = {
 export function ListRow({
   title,
   subtitle,
+  numberOfLines,
   icon,
   iconColor,
   value,
@@ -35,8 +38,14 @@ export function ListRow({
     <View className="min-h-[54px] flex-row items-center gap-3 px-4">
       {icon && <Icon icon={icon} color={iconColor} />}
       <View className="flex-1 py-2.5">
-        <Text weight="medium">{title}</Text>
-        {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        <Text weight="medium" numberOfLines={numberOfLines}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="secondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {value !== undefined && (
         <Text color="textSecondary" numberOfLines={1} className="max-w-[55%]">

@@ -1,9 +1,9 @@
-import type { Game } from "@shotstone/domain";
+import { type Game, getFinishedAt } from "@shotstone/domain";
 import { useFormatters } from "@shotstone/i18n";
 import { View } from "react-native";
 
 import { Text } from "../common";
-import { ScoreboardPanel, StatusPill } from "../game";
+import { hasStartTime, ScoreboardPanel, StatusPill } from "../game";
 
 /** Says which game the form is about, since it may have no name yet. */
 export function GameHeading({ game }: { game: Game }) {
@@ -18,7 +18,9 @@ export function GameHeading({ game }: { game: Game }) {
           <Text variant="secondary" weight="medium" color="text">
             {formatShortDate(game.startedAt)}
           </Text>
-          <Text variant="caption">{formatTime(game.startedAt)}</Text>
+          {hasStartTime({ ...game, finishedAt: getFinishedAt(game) }) && (
+            <Text variant="caption">{formatTime(game.startedAt)}</Text>
+          )}
         </View>
       </View>
     </ScoreboardPanel>

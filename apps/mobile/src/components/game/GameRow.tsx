@@ -3,6 +3,7 @@ import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { Pressable, type PressableProps, View } from "react-native";
 
 import { joinLabels, Text } from "../common";
+import { hasStartTime } from "./hasStartTime";
 import { ResultBadge } from "./ResultBadge";
 
 type GameRowProps = Omit<PressableProps, "children" | "className"> & {
@@ -14,11 +15,6 @@ type GameRowProps = Omit<PressableProps, "children" | "className"> & {
 
 function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-/** A past game is entered by date alone, and is stored with no duration. */
-function hasStartTime({ status, startedAt, finishedAt }: GameSummary): boolean {
-  return status === "live" || finishedAt !== startedAt;
 }
 
 export function GameRow({ game, leagueName, isSelected = false, ...pressableProps }: GameRowProps) {

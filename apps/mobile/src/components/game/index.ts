@@ -15,6 +15,7 @@ export * from "./getScoreColor";
 export * from "./HammerCard";
 export * from "./HouseDrawing";
 export * from "./HouseIllustration";
+export * from "./hasStartTime";
 export * from "./Linescore";
 export * from "./MomentumCard";
 export * from "./MomentumPlot";

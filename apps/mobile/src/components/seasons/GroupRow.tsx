@@ -32,7 +32,9 @@ export function GroupRow({ name, subtitle, results, onOpenCard, onEdit }: GroupR
         className="min-h-16 flex-1 flex-row flex-wrap content-center items-center gap-x-3 py-2.5 pr-1 pl-4 active:opacity-60"
       >
         <View className="flex-1" style={{ minWidth: MIN_NAME_WIDTH * fontScale }}>
-          <Text weight="semibold">{name}</Text>
+          <Text weight="semibold" numberOfLines={3}>
+            {name}
+          </Text>
           <Text variant="secondary" size={13}>
             {subtitle}
           </Text>

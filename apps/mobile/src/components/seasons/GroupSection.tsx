@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import type { GameGroupType } from "../../queries/gameGroupQueries";
-import { Card, ListGroup, Text } from "../common";
+import { Card, ListGroup, SectionHeader, Text } from "../common";
 import { NewGroupButton } from "./NewGroupButton";
 
 type GroupSectionProps = { type: GameGroupType; onCreate: () => void; children: ReactNode[] };
@@ -13,12 +13,10 @@ export function GroupSection({ type, onCreate, children: rows }: GroupSectionPro
 
   return (
     <View>
-      <View className="flex-row items-center justify-between gap-3 px-1">
-        <Text role="heading" variant="heading">
-          {t(`${type}.section`)}
-        </Text>
-        <NewGroupButton type={type} onPress={onCreate} />
-      </View>
+      <SectionHeader
+        title={t(`${type}.section`)}
+        trailing={<NewGroupButton type={type} onPress={onCreate} />}
+      />
       {rows.length > 0 ? (
         <ListGroup>{rows}</ListGroup>
       ) : (

@@ -25,6 +25,7 @@ export function PlayerRows() {
         icon={User}
         title={profile?.displayName ?? t("profile.title")}
         subtitle={joinLabels(profileParts) || t("profile.prompt")}
+        numberOfLines={2}
         onPress={() => navigation.navigate("Profile")}
       />
       <ListRow

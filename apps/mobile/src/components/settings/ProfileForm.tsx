@@ -8,7 +8,7 @@ import { useProfileForm } from "./useProfileForm";
 const FIELD_NAMES = ["displayName", "team", "club"] as const;
 
 export function ProfileForm({ profile }: { profile: Profile }) {
-  const { t } = useTranslation("settings");
+  const { t } = useTranslation(["settings", "details"]);
   const { form, saveProfile } = useProfileForm(profile);
 
   return (
@@ -24,7 +24,7 @@ export function ProfileForm({ profile }: { profile: Profile }) {
               label={t(`profile.fields.${fieldName}`)}
               value={String(field.value ?? "")}
               onChangeText={(text) => field.onChange(text || null)}
-              error={fieldState.error && t("profile.tooLong", { limit: MAX_TEXT_LENGTH })}
+              error={fieldState.error && t("details:tooLong", { limit: MAX_TEXT_LENGTH })}
               lengthLimit={MAX_TEXT_LENGTH}
               autoCapitalize="words"
               autoCorrect={false}

@@ -27,7 +27,9 @@ test("a name of 81 characters gets a message at the field", async () => {
 
   await pressButton("Save");
 
-  expect(await screen.findByRole("alert")).toHaveTextContent("Use 80 characters or fewer.");
+  expect(await screen.findByRole("alert")).toHaveTextContent(
+    "Shorten this to 80 characters or fewer.",
+  );
 });
 
 test("saving the team keeps a name that the watch changed meanwhile", async () => {

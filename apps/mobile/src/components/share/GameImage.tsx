@@ -111,7 +111,7 @@ function PlayerShooting({ game, names }: GameImageContent) {
       <ImageText
         size={44}
         fullSizeLength={18}
-        numberOfLines={3}
+        numberOfLines={2}
         weight="semibold"
         className="shrink"
       >

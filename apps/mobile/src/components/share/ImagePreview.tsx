@@ -1,5 +1,6 @@
 import type { Ref } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayoutWidth } from "../../theme";
 import { CardImage } from "./CardImage";
@@ -12,7 +13,9 @@ const FULL_SIZE = { width: toPoints(IMAGE_SIZE.width), height: toPoints(IMAGE_SI
 const HORIZONTAL_INSET = 34;
 
 /** Leaves room for the switches and the Share button below the preview. */
-const MAX_HEIGHT_FRACTION = 0.53;
+const RESERVED_HEIGHT = 310;
+const MIN_HEIGHT = 280;
+const MAX_WIDTH = 638;
 
 type ImagePreviewProps = {
   content: ImageContent;
@@ -23,8 +26,10 @@ type ImagePreviewProps = {
 /** Shows the image scaled to the screen. A capture ignores the transform and clip of its ancestors. */
 export function ImagePreview({ content, imageRef }: ImagePreviewProps) {
   const description = useImageDescription(content);
-  const maxWidth = useLayoutWidth() - HORIZONTAL_INSET;
-  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
+  const maxWidth = Math.min(useLayoutWidth() - HORIZONTAL_INSET, MAX_WIDTH);
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
+  const maxHeight = Math.max(safeHeight - RESERVED_HEIGHT, MIN_HEIGHT);
   const scale = Math.min(maxWidth / FULL_SIZE.width, maxHeight / FULL_SIZE.height);
 
   return (

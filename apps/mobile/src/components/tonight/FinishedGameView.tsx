@@ -24,6 +24,7 @@ export function FinishedGameView({ game }: { game: Game }) {
             label={t("fullRecap")}
             onPress={() => navigation.navigate("Recap", { gameId: game.id })}
           />
+          {isTablet && <KeepScoreButton />}
         </>
       }
       right={
@@ -31,8 +32,7 @@ export function FinishedGameView({ game }: { game: Game }) {
           <AddDetailsPrompt game={game} />
           <ShootingCard counts={counts} />
           <GameComparisons game={game} />
-          <KeepScoreButton />
-          {isTablet && <HammerCard counts={counts} />}
+          {isTablet ? <HammerCard counts={counts} /> : <KeepScoreButton />}
         </>
       }
     />

@@ -25,7 +25,7 @@ export function LastActivity({ game }: { game: Game }) {
 
   return (
     <Text variant="secondary" maxFontSizeMultiplier={1.3} className="shrink text-right">
-      {t(`activity.${getLastActivityType(game)}`, { age: formatAge() })}
+      {t(`activity.${getLastActivityType(game)}`, { age: formatAge().replaceAll(" ", "\u00a0") })}
     </Text>
   );
 }

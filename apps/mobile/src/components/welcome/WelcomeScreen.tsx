@@ -24,6 +24,9 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }) {
       }
       actions={
         <>
+          <Text variant="secondary" className="px-1 text-center">
+            {t("syncQuestion", { cloud: CLOUD_NAME })}
+          </Text>
           <Button
             icon={Cloud}
             label={t("enableSync")}
@@ -45,9 +48,6 @@ export function WelcomeScreen({ onDone }: { onDone: () => void }) {
           description={t("phone.description")}
         />
       </View>
-      <Text variant="secondary" className="-mb-3 px-1 text-center">
-        {t("syncQuestion", { cloud: CLOUD_NAME })}
-      </Text>
     </IntroLayout>
   );
 }
