@@ -15,7 +15,10 @@ export function compareSeasons(first: Season, second: Season): number {
 }
 
 /** A season with one date is open on the other side. A season with no dates contains no date. */
-function containsDate({ startDate, endDate }: Season, date: string): boolean {
+export function containsDate(
+  { startDate, endDate }: Pick<Season, "startDate" | "endDate">,
+  date: string,
+): boolean {
   if (!startDate && !endDate) return false;
   return (!startDate || startDate <= date) && (!endDate || date <= endDate);
 }

@@ -71,6 +71,29 @@ describe("season by date", () => {
   });
 });
 
+describe("creating a season", () => {
+  test.each([
+    ["2026-09-30T23:30", 0],
+    ["2026-10-01T00:00", 1],
+  ])("after a game at %s was saved with no season adds %i to it", async (start, expected) => {
+    const store = await openMemoryStore();
+    await saveTestGames(store, [{ start, details: { opponent: "Berg" } }]);
+
+    const seasonId = await upsertSeason(store, null, SEASON);
+
+    expect(await countSeasonGames(store, seasonId)).toBe(expected);
+  });
+
+  test("leaves a game in the season that it was saved with", async () => {
+    const { store, seasonId } = await createSeason();
+    await saveTestGames(store, [{ details: { seasonId } }]);
+
+    await upsertSeason(store, null, { ...SEASON, name: "Winter" });
+
+    expect(await countSeasonGames(store, seasonId)).toBe(1);
+  });
+});
+
 describe("deleting a season", () => {
   test("keeps its games, each with no season", async () => {
     const { store, seasonId } = await createSeason();

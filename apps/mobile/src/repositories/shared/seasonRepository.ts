@@ -1,8 +1,40 @@
-import { deleteSeason, type SeasonInput, type SeasonRecord, saveSeason } from "@shotstone/domain";
+import {
+  type CommandContext,
+  containsDate,
+  deleteSeason,
+  getLocalDate,
+  runGameCommand,
+  type SeasonInput,
+  type SeasonRecord,
+  type SyncRecord,
+  saveSeason,
+} from "@shotstone/domain";
 
+import type { SqlReader } from "../../db/database";
 import type { LocalStore } from "../store/localStore";
-import { findRecord } from "../store/recordRepository";
+import { findRecord, loadGameRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
+
+/**
+ * Assigns the new `season` to the games within its dates that were saved with no season, when it
+ * could not be chosen. A game without saved details joins by date and needs no write.
+ */
+async function assignSeasonToSavedGames(
+  reader: SqlReader,
+  season: SeasonRecord,
+  context: CommandContext,
+): Promise<SyncRecord[]> {
+  const rows = await reader.queryRows<{ id: string; startedAt: string }>(
+    `SELECT id, started_at AS startedAt FROM game_summaries
+     WHERE season_id IS NULL AND saved_references <> 'null'`,
+  );
+  const gameIds = rows
+    .filter(({ startedAt }) => containsDate(season, getLocalDate(startedAt)))
+    .map(({ id }) => id);
+  return (await loadGameRecords(reader, gameIds)).flatMap((records) =>
+    runGameCommand(records, { type: "saveGameDetails", details: { seasonId: season.id } }, context),
+  );
+}
 
 /** Revises the season `seasonId`, or creates one if that is null. Returns its id. */
 export async function upsertSeason(
@@ -10,10 +42,15 @@ export async function upsertSeason(
   seasonId: string | null,
   input: SeasonInput,
 ): Promise<string> {
-  const [season] = await saveRecords<[SeasonRecord]>(store, async (transaction, context) => {
-    const previous = seasonId === null ? null : await findRecord(transaction, "season", seasonId);
-    return [saveSeason(previous, input, context)];
-  });
+  const [season] = await saveRecords<[SeasonRecord, ...SyncRecord[]]>(
+    store,
+    async (transaction, context) => {
+      const previous = seasonId === null ? null : await findRecord(transaction, "season", seasonId);
+      const saved = saveSeason(previous, input, context);
+      if (previous) return [saved];
+      return [saved, ...(await assignSeasonToSavedGames(transaction, saved, context))];
+    },
+  );
   return season.id;
 }
 
