@@ -34,8 +34,8 @@ export function createGameDetailsDraft(
   const earlierGame = findEarlierGameThatDay(game, recentGames);
   const values = {
     ...game.details,
-    club: profile.club,
-    team: profile.team,
+    club: earlierGame?.club ?? profile.club,
+    team: earlierGame?.team ?? profile.team,
     event: earlierGame?.event ?? null,
     leagueId: earlierGame?.leagueId ?? null,
     position: earlierGame?.position ?? null,

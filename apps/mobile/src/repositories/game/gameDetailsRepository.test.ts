@@ -40,6 +40,17 @@ describe("the draft", () => {
     expect(values).toMatchObject({ seasonId, club: "Lakeview", team: "Northern Four" });
   });
 
+  test("prefers the club and team of an earlier game of that day's event", async () => {
+    const { store } = await createStore();
+    await saveTestGames(store, [
+      { start: "2027-01-07T08:00", details: { event: "Spiel", club: "Granite", team: "Spares" } },
+    ]);
+
+    const { values } = await openDraft(store);
+
+    expect(values).toMatchObject({ club: "Granite", team: "Spares" });
+  });
+
   test("has the event, league and position of the latest earlier game that day", async () => {
     const { store } = await createStore();
     const leagueId = await upsertLeague(store, null, { name: "Open", seasonId: null });
