@@ -1,11 +1,15 @@
 import { openMemoryStore } from "@shotstone/dev/openMemoryStore";
+import { reviseRecord } from "@shotstone/domain";
+import { createTestContext } from "@shotstone/domain/testing/createTestContext";
 import { describe, expect, test } from "vitest";
 
 import { saveTestGames } from "../../testing/saveTestGames";
+import { getGame } from "../game/gameRepository";
 import { getGamesPage } from "../history/gameListRepository";
 import { sumResultsBySeasonAndLeague } from "../history/resultCountRepository";
 import { loadSeasonsAndLeagues } from "../store/loadSeasonsAndLeagues";
 import { loadGameRecords } from "../store/recordRepository";
+import { mergeRecords } from "../store/saveRecords";
 import { upsertLeague } from "./leagueRepository";
 import { removeSeason, upsertSeason } from "./seasonRepository";
 
@@ -82,6 +86,20 @@ describe("creating a season", () => {
     const seasonId = await upsertSeason(store, null, SEASON);
 
     expect(await countSeasonGames(store, seasonId)).toBe(expected);
+  });
+
+  test("does not overwrite notes that another device has not sent yet", async () => {
+    const store = await openMemoryStore();
+    const [gameId] = await saveTestGames(store, [{ details: { opponent: "Berg" } }]);
+    const [{ details }] = await loadGameRecords(store.database, [gameId]);
+    const editTime = Date.parse(details.updatedAt) + 1000;
+    const edit = reviseRecord(details, { notes: "Keen ice" }, createTestContext({ now: editTime }));
+    store.clock.setTime(editTime + 1000);
+    await upsertSeason(store, null, SEASON);
+
+    await store.database.runTransaction((transaction) => mergeRecords(transaction, [edit]));
+
+    expect((await getGame(store, gameId)).details.notes).toBe("Keen ice");
   });
 
   test("leaves a game in the season that it was saved with", async () => {

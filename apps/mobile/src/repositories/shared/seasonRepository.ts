@@ -31,8 +31,14 @@ async function assignSeasonToSavedGames(
   const gameIds = rows
     .filter(({ startedAt }) => containsDate(season, getLocalDate(startedAt)))
     .map(({ id }) => id);
+  // With `now` at 0 each version advances by only 1 ms, so another device's unsent edit still wins.
+  const epochContext = { ...context, now: 0 };
   return (await loadGameRecords(reader, gameIds)).flatMap((records) =>
-    runGameCommand(records, { type: "saveGameDetails", details: { seasonId: season.id } }, context),
+    runGameCommand(
+      records,
+      { type: "saveGameDetails", details: { seasonId: season.id } },
+      epochContext,
+    ),
   );
 }
 
