@@ -94,7 +94,11 @@ const INITIAL_SCHEMA = `
     saved_references TEXT NOT NULL,
     search_text TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX game_summaries_by_start ON game_summaries (status, started_at, id);
+  -- The counts let the card read its trend from the index alone.
+  CREATE INDEX game_summaries_by_start ON game_summaries (
+    status, started_at, id, draw_in_shots, draw_in_points, draw_out_shots, draw_out_points,
+    hit_in_shots, hit_in_points, hit_out_shots, hit_out_points
+  );
   CREATE INDEX game_summaries_by_season ON game_summaries (season_id, status, started_at, id);
   CREATE INDEX game_summaries_by_opponent ON game_summaries (opponent_key, status);
 
