@@ -1,11 +1,15 @@
+import { pressButton } from "./support/scoring";
 import { expect, test } from "./support/test";
 
-test("ten ends of the linescore fit on a 320 pt screen", async ({ page, openScenario }) => {
+test("the linescore of a ten-end game fits on a 320 pt screen", async ({ page, openScenario }) => {
   await page.setViewportSize({ width: 320, height: 568 });
-  await openScenario("longText");
+  await openScenario("singleGame");
+  await pressButton(page, "Full recap");
+  await pressButton(page, "Edit score");
 
-  await page.getByRole("button", { name: "Full recap" }).click();
+  await page.getByRole("radio", { name: "10 ends" }).click();
 
+  await page.getByRole("img", { name: /^End 1:/ }).scrollIntoViewIfNeeded();
   await expect(page.getByRole("img", { name: /^End 10:/ })).toBeInViewport({ ratio: 1 });
 });
 
