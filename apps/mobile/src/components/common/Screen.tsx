@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "./Text";
 import { useRefreshControl } from "./useRefreshControl";
+import { useScrollReset } from "./useScrollReset";
 
 const WIDTH_CLASS_NAMES = { readable: "max-w-2xl", wide: "max-w-6xl" };
 
@@ -20,7 +21,7 @@ type ScreenProps = {
   hasTopInset?: boolean;
   /** When false, the content fills the screen without padding, for a list that scrolls itself. */
   isScrollable?: boolean;
-  /** Identifies the content. A new value starts it scrolled to the top. */
+  /** Identifies the content. A new value scrolls to the top. */
   contentKey?: string;
   onRefresh?: () => Promise<unknown>;
   children: ReactNode;
@@ -38,6 +39,7 @@ export function Screen({
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useScrollReset(contentKey);
   const refreshControlProps = useRefreshControl(onRefresh);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
@@ -65,7 +67,7 @@ export function Screen({
       )}
       {isScrollable ? (
         <ScrollView
-          key={contentKey}
+          ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1, paddingBottom: contentInset }}

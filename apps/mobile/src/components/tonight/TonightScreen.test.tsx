@@ -1,9 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
 import { runWatchCommand } from "../../testing/runWatchCommand";
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole("button", { name }));
 
 test.each([
   ["liveGame", "End 6 of 8"],

@@ -29,10 +29,12 @@ export function TonightScreen() {
       <DownloadProgress />
       {isPending && <Skeleton heights={[272, 104, 104]} />}
       {isError && <ErrorState onRetry={refreshGames} />}
-      {game && <GameView game={game} />}
+      {game && <GameView key={game.id} game={game} />}
       {game === null && <NoGameView />}
       {games && <OtherGames games={games.otherGames} />}
-      {games?.staleGame && <StaleGamePrompt key={games.staleGame.id} game={games.staleGame} />}
+      {games?.staleGame && (
+        <StaleGamePrompt key={`stale:${games.staleGame.id}`} game={games.staleGame} />
+      )}
     </Screen>
   );
 }
