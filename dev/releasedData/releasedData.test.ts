@@ -2,12 +2,8 @@ import { readFileSync } from "node:fs";
 import path from "node:path";
 
 import { initializeDatabase } from "@shotstone/mobile/src/db/initializeDatabase";
-import {
-  previewRestore,
-  restoreRecords,
-} from "@shotstone/mobile/src/repositories/backup/restoreRepository";
 import { getCard } from "@shotstone/mobile/src/repositories/history/cardRepository";
-import { createPickedFile } from "@shotstone/mobile/src/testing/createPickedFile";
+import { restoreBackup } from "@shotstone/mobile/src/testing/restoreBackup";
 import { expect, test } from "vitest";
 
 import { openMemoryStore } from "../openMemoryStore";
@@ -51,9 +47,8 @@ test("a version 1 database migrates to the schema of a new one", async () => {
 
 test("a version 1 backup restores with its games", async () => {
   const store = await openMemoryStore();
-  const { records } = await previewRestore(store, createPickedFile(readFixture("backup-v1.json")));
 
-  await restoreRecords(store, records);
+  await restoreBackup(store, readFixture("backup-v1.json"));
 
   expect(await getCard(store, null)).toMatchObject(EXPECTED_CARD);
 });

@@ -1,5 +1,10 @@
 export * from "./backup/backupError";
-export { formatBackup, selectBackupRecords, serializeBackupRecords } from "./backup/backupFormat";
+export {
+  formatBackup,
+  isDeletion,
+  selectBackupRecords,
+  serializeBackupRecords,
+} from "./backup/backupFormat";
 export * from "./backup/parseBackup";
 export * from "./backup/planRestore";
 export * from "./backup/summarizeRestore";

@@ -4,6 +4,7 @@ import { TEST_START_TIME } from "@shotstone/domain/testing/createTestContext";
 import { describe, expect, test, vi } from "vitest";
 
 import { createPickedFile } from "../../testing/createPickedFile";
+import { restoreBackup } from "../../testing/restoreBackup";
 import { getGame, saveGameCommand } from "../game/gameRepository";
 import { listLatestGames } from "../history/gameSummaryRepository";
 import { saveRecords } from "../store/saveRecords";
@@ -20,11 +21,6 @@ async function createSource() {
   const source = await openMemoryStore();
   await saveRecords(source, () => RECORDS);
   return { source, backup: await createBackup(source) };
-}
-
-async function restoreBackup(store, backup, onProgress) {
-  const { records } = await previewRestore(store, createPickedFile(backup));
-  await restoreRecords(store, records, onProgress);
 }
 
 function replaceRecords(backup, getRecords) {

@@ -12,6 +12,15 @@ export async function listQueueEntries(reader: SqlReader, limit: number): Promis
   return rows.map(({ sequence, payload }) => ({ sequence, record: JSON.parse(payload) }));
 }
 
+export async function loadQueuedRecords(reader: SqlReader, ids: string[]): Promise<SyncRecord[]> {
+  const rows = await reader.queryRows<{ payload: string }>(
+    `SELECT payload FROM sync_queue JOIN records ON records.id = record_id
+     WHERE record_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map((row) => JSON.parse(row.payload));
+}
+
 /** Starts a full listing by assuming that the cloud lacks every local record. */
 export function markAllRecordsUnlisted(transaction: Transaction): Promise<void> {
   return transaction.runScript("INSERT OR IGNORE INTO unlisted_records SELECT id FROM records");

@@ -6,7 +6,8 @@ import {
 } from "@shotstone/sync";
 
 import type { SqlReader, SqlValue, Transaction } from "../../db/database";
-import type { LocalStore } from "../store/localStore";
+import { revertDeletionsBeforeRestore } from "../backup/restoreTimeRepository";
+import { createCommandContext, type LocalStore } from "../store/localStore";
 import { getMetadata, setMetadata } from "../store/metadataRepository";
 import { mergeRecords } from "../store/saveRecords";
 import {
@@ -77,7 +78,9 @@ async function savePage(store: LocalStore, page: PulledPage): Promise<void> {
       // The listing brings back each rejected payload that is still in the cloud.
       await clearRejectedPayloads(transaction);
     }
-    const changes = await mergeRecords(transaction, page.records);
+    const context = createCommandContext(store);
+    const undeletedRecords = await revertDeletionsBeforeRestore(transaction, page.records, context);
+    const changes = await mergeRecords(transaction, [...page.records, ...undeletedRecords]);
     await markRecordsListed(transaction, page.records);
     await addRejectedPayloads(transaction, page.rejectedPayloads);
     await setMetadata(transaction, CURSOR_KEY, page.cursor);
