@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 
-import { XcodeProject } from "@bacons/xcode";
+import { PBXFileReference, XcodeProject } from "@bacons/xcode";
 import plist from "@expo/plist";
 import { afterAll, describe, expect, test } from "vitest";
 
@@ -103,6 +103,15 @@ test("the watch app has an icon", () => {
 
   expect(images).toMatchObject([{ platform: "watchos", size: "1024x1024" }]);
   expect(existsSync(join(iconSetPath, images[0].filename))).toBe(true);
+});
+
+test("every source file that the project names exists", () => {
+  const sourcePaths = [...project.values()]
+    .filter((object) => PBXFileReference.is(object) && object.props.sourceTree === "<group>")
+    .map((reference) => reference.getRealPath());
+
+  expect(sourcePaths).toContain(resolveProjectPath("Shotstone/AppDelegate.swift"));
+  expect(sourcePaths.filter((path) => !existsSync(path))).toEqual([]);
 });
 
 test("the package reference leads to the Swift core", () => {
