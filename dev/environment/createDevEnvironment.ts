@@ -9,6 +9,7 @@ import { createSampleHistory } from "../sampleData/createSampleHistory";
 import { SAMPLE_WATCH_ID } from "../sampleData/playSampleGame";
 import { addCloudHistory } from "./addCloudHistory";
 import { createScenarioRecords } from "./createScenarioRecords";
+import { type DatabaseWithFaults, injectDatabaseFaults } from "./injectDatabaseFaults";
 import { createPersistentCloud, createPersistentPurchases } from "./persistentFakes";
 import { SCENARIOS, type Scenario, type ScenarioName } from "./scenarios";
 import { seedDevice } from "./seedDevice";
@@ -21,6 +22,7 @@ export type DevEnvironment = {
   cloud: FakeCloud;
   purchases: FakePurchases;
   phone: FakeDeviceServices;
+  phoneDatabase: DatabaseWithFaults;
   watch: FakeDeviceServices;
 };
 
@@ -67,8 +69,9 @@ export async function createDevEnvironment(
     isSeeded ? [] : createScenarioRecords(scenario, getHistory(), seedTime),
     keyValueStorage,
   );
+  const phoneDatabase = injectDatabaseFaults(options.phoneDatabase);
   const phone: FakeDeviceServices = {
-    openDatabase: async () => options.phoneDatabase,
+    openDatabase: async () => phoneDatabase,
     keyValueStorage,
     cloudStore: addCloudHistory(cloud.createStore("phone"), getHistory),
     clock,
@@ -88,12 +91,13 @@ export async function createDevEnvironment(
     await seedDevice({ ...watch, createId: () => SAMPLE_WATCH_ID }, scenario);
   }
   cloud.setConditions(scenario.cloudConditions ?? {});
-  if (scenario.hasDatabaseError) phone.openDatabase = failFirstOpen(options.phoneDatabase);
+  if (scenario.hasDatabaseError) phone.openDatabase = failFirstOpen(phoneDatabase);
   return {
     scenarioName,
     cloud,
     purchases: await createPersistentPurchases(!scenario.isLocked, keyValueStorage),
     phone,
+    phoneDatabase,
     watch,
   };
 }

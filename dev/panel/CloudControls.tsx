@@ -11,6 +11,7 @@ import type { DevEnvironment } from "../environment/createDevEnvironment";
 import { DEFAULT_ACCOUNT_ID, type FakeCloudConditions } from "../fakeCloudStore";
 import { OfflineSwitch } from "./OfflineSwitch";
 import { OptionRow } from "./OptionRow";
+import { RemoteDeleteRow } from "./RemoteDeleteRow";
 
 const SLOW_DELAY_MS = 2000;
 const CALL_COUNT_INTERVAL_MS = 500;
@@ -67,6 +68,7 @@ export function CloudControls({ environment }: { environment: DevEnvironment }) 
           value={conditions.delayMs > 0}
           onChange={(isSlow) => cloud.setConditions({ delayMs: isSlow ? SLOW_DELAY_MS : 0 })}
         />
+        <RemoteDeleteRow />
         <ListRow title="Received" value={`${callCount} calls`} />
       </ListGroup>
     </>

@@ -5,6 +5,7 @@ import { useState } from "react";
 import type { DevEnvironment } from "../environment/createDevEnvironment";
 import { WatchSimulator } from "../watch/WatchSimulator";
 import { CloudControls } from "./CloudControls";
+import { DatabaseControls } from "./DatabaseControls";
 import { DevPanelButton } from "./DevPanelButton";
 import { DevPanelFrame } from "./DevPanelFrame";
 import { PurchaseControls } from "./PurchaseControls";
@@ -24,6 +25,7 @@ export function DevPanel({ environment }: { environment: DevEnvironment }) {
           <ScenarioControls scenarioName={environment.scenarioName} />
           <CloudControls environment={environment} />
           <PurchaseControls purchases={environment.purchases} />
+          <DatabaseControls database={environment.phoneDatabase} />
         </DevPanelFrame>
       ) : (
         <DevPanelButton onPress={() => setIsOpen(true)} />

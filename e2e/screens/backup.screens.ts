@@ -7,6 +7,7 @@ import {
   saveBackup,
 } from "../support/backupFiles";
 import { defineScreenStates } from "../support/defineScreenStates";
+import { setDatabaseState } from "../support/devPanel";
 import { openTab } from "../support/test";
 
 async function openSpreadsheetOptions(page: Page): Promise<void> {
@@ -21,6 +22,14 @@ async function pickBackupOnFreshInstall(page: Page): Promise<void> {
   await pickBackup(page, backup);
 }
 
+async function restoreWithDatabase(page: Page, state: "Blocked" | "Failing"): Promise<void> {
+  const restoreButton = page.getByRole("button", { name: "Restore backup" });
+  await pickBackupOnFreshInstall(page);
+  await restoreButton.waitFor();
+  await setDatabaseState(page, state);
+  await restoreButton.click();
+}
+
 defineScreenStates("backup", [
   { name: "spreadsheet", scenario: "liveGame", navigate: openSpreadsheetOptions },
   { name: "spreadsheet-empty", scenario: "noGames", navigate: openSpreadsheetOptions },
@@ -31,6 +40,22 @@ defineScreenStates("backup", [
     async navigate(page) {
       await pickBackupOnFreshInstall(page);
       await page.getByRole("button", { name: "Restore backup" }).waitFor();
+    },
+  },
+  {
+    name: "restore-progress",
+    scenario: "singleGame",
+    async navigate(page) {
+      await restoreWithDatabase(page, "Blocked");
+      await page.getByText("Restoring…").waitFor();
+    },
+  },
+  {
+    name: "restore-failed",
+    scenario: "singleGame",
+    async navigate(page) {
+      await restoreWithDatabase(page, "Failing");
+      await page.getByText("The restore didn’t finish").waitFor();
     },
   },
   {

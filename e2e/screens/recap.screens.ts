@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { defineScreenStates } from "../support/defineScreenStates";
+import { deleteLatestGameRemotely } from "../support/devPanel";
 
 async function openRecap(page: Page) {
   await page.getByRole("button", { name: "Full recap" }).click();
@@ -20,4 +21,13 @@ defineScreenStates("recap", [
   { name: "long-text", scenario: "longText", navigate: openRecap },
   { name: "explanation", scenario: "finishedGame", navigate: pressRecapButton(/^Steal defence/) },
   { name: "delete", scenario: "finishedGame", navigate: pressRecapButton("Delete game") },
+  {
+    name: "deleted-elsewhere",
+    scenario: "finishedGame",
+    async navigate(page) {
+      await openRecap(page);
+      await deleteLatestGameRemotely(page);
+      await page.getByText("This game was deleted").waitFor();
+    },
+  },
 ]);

@@ -21,3 +21,16 @@ export function selectDevOption(page: Page, rowName: string, optionName: string)
     await page.getByRole("radio", { name: optionName }).click();
   });
 }
+
+export function setDatabaseState(
+  page: Page,
+  state: "Working" | "Blocked" | "Failing",
+): Promise<void> {
+  return selectDevOption(page, "Database state", state);
+}
+
+export function deleteLatestGameRemotely(page: Page): Promise<void> {
+  return runInDevPanel(page, () =>
+    page.getByRole("button", { name: "Delete the latest game elsewhere" }).click(),
+  );
+}

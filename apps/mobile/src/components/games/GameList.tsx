@@ -56,6 +56,7 @@ export function GameList({ list, selection, header, fallback }: GameListProps) {
       <FlashList
         ref={listRef}
         testID="game-list"
+        tabIndex={0}
         data={list.items}
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
