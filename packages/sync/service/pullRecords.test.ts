@@ -134,3 +134,17 @@ test("a full listing interrupted by a restart still uploads what the cloud lacks
 
   expect(cloud.getRecords()).toEqual([lostRecord]);
 });
+
+test("a cursor that always expires restarts the listing once, then fails the round", async () => {
+  const { phone, addToCloud } = await setUpPhone();
+  addToCloud(...buildRecords(5));
+  const { listRecords } = phone.cloudStore;
+  vi.spyOn(phone.cloudStore, "listRecords").mockImplementation(async (cursor) => {
+    if (cursor !== null) throw new CloudError("cursorExpired", "Invalid page token");
+    return listRecords(null);
+  });
+
+  await phone.service.pullChanges();
+
+  expect(phone.cloudStore.listRecords).toHaveBeenCalledTimes(3);
+});

@@ -12,8 +12,11 @@ export async function pullRecords(
 ): Promise<void> {
   let cursor = await repository.getCursor();
   let downloadedCount = 0;
+  let canRestart = true;
   while (true) {
-    const page = await fetchPage(store, cursor);
+    const page: PulledPage = await fetchPage(store, cursor, { canRestart });
+    // A second restart fails the round, so that a cursor which always expires cannot loop.
+    if (page.sinceCursor !== cursor) canRestart = false;
     // An idle poll writes nothing.
     if (!isUnchanged(page)) await repository.savePage(page);
     if (!page.hasMore) return;
@@ -31,12 +34,13 @@ function isUnchanged({ records, rejectedPayloads, sinceCursor, cursor }: PulledP
 async function fetchPage(
   store: AccountBoundStore,
   sinceCursor: Cursor | null,
+  { canRestart }: { canRestart: boolean },
 ): Promise<PulledPage> {
   try {
     const { payloads, cursor, hasMore } = await store.listRecords(sinceCursor);
     return { ...(await parsePayloads(payloads)), sinceCursor, cursor, hasMore };
   } catch (error) {
-    if (sinceCursor === null || !hasCloudErrorCode(error, "cursorExpired")) throw error;
-    return fetchPage(store, null);
+    if (!canRestart || !hasCloudErrorCode(error, "cursorExpired")) throw error;
+    return fetchPage(store, null, { canRestart: false });
   }
 }
