@@ -1,6 +1,7 @@
 import type { League } from "../league/leagueRecord";
 import type { SyncRecord } from "../record/syncRecord";
 import { compareStrings } from "../text/compareStrings";
+import { normalizeSearchText } from "../text/searchText";
 import { compareSeasons } from "./seasonDates";
 import type { Season } from "./seasonRecord";
 
@@ -8,7 +9,7 @@ import type { Season } from "./seasonRecord";
 export type SeasonsAndLeagues = { seasons: Season[]; leagues: League[] };
 
 function compareLeagues(first: League, second: League): number {
-  return compareStrings(first.name.toLowerCase(), second.name.toLowerCase());
+  return compareStrings(normalizeSearchText(first.name), normalizeSearchText(second.name));
 }
 
 export function readSeasonsAndLeagues(records: SyncRecord[]): SeasonsAndLeagues {

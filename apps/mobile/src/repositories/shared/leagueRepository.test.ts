@@ -4,6 +4,7 @@ import { expect, test } from "vitest";
 import { saveTestGames } from "../../testing/saveTestGames";
 import { getGamesPage } from "../history/gameListRepository";
 import { sumResultsBySeasonAndLeague } from "../history/resultCountRepository";
+import { loadSeasonsAndLeagues } from "../store/loadSeasonsAndLeagues";
 import { removeLeague, upsertLeague } from "./leagueRepository";
 
 async function createLeagueWithTwoOfThreeGames() {
@@ -40,4 +41,13 @@ test("deleting a league keeps its games, each with no league", async () => {
 
   const { games } = await getGamesPage(store, {});
   expect(games.map((game) => game.leagueId)).toEqual([null, null, null]);
+});
+
+test("leagues are sorted by name, ignoring accents", async () => {
+  const store = await openMemoryStore();
+  for (const name of ["Mixte", "Élite"]) await upsertLeague(store, null, { name, seasonId: null });
+
+  const { leagues } = await loadSeasonsAndLeagues(store.database);
+
+  expect(leagues.map((league) => league.name)).toEqual(["Élite", "Mixte"]);
 });
