@@ -17,6 +17,7 @@ export { addPastGame, type PastGameInput, startGame } from "./game/gameLifecycle
 export * from "./game/gameProgress";
 export * from "./game/gameRecord";
 export * from "./game/gameRecords";
+export * from "./game/keepGameLive";
 export * from "./game/linescore";
 export * from "./game/readGame";
 export * from "./game/selectTonightGames";

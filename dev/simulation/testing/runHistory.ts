@@ -1,3 +1,4 @@
+import { listStoredRecords } from "../../testing/openTestDevice";
 import { createFaultyNetwork, waitForPendingWork } from "./faultyNetwork";
 import { expectDevicesToAgree, expectItemsDisplayedOnce, expectNoLostWrite } from "./invariants";
 import { openSimulatedDevice } from "./simulatedDevice";
@@ -43,7 +44,17 @@ async function endFaults(devices, network) {
   for (const device of devices) device.failStatementAfter(Number.POSITIVE_INFINITY);
   for (const device of devices) await syncWithoutFaults(device, network);
   await network.deliverAllRequests();
-  for (const device of devices) await syncWithoutFaults(device, network);
+  // Twice, because a pull that closes a game in play makes its scoring device write.
+  for (const device of [...devices, ...devices]) await syncWithoutFaults(device, network);
+}
+
+/** The one write that no user makes: a scoring device keeps its game live when another closes it. */
+async function logGamesKeptLive({ store }, writeLog) {
+  const records = await listStoredRecords(store);
+  const ownLiveGames = records.filter(
+    ({ status, deviceId, scoringDeviceId }) => status === "live" && deviceId === scoringDeviceId,
+  );
+  writeLog.addWrites([], ownLiveGames);
 }
 
 /** Plays one history on three devices that share `cloud`, and throws if an invariant fails. */
@@ -62,6 +73,7 @@ export async function runHistory({ clockOffsets, steps }, cloud) {
     await startUserGame(watch, writeLog);
     for (const step of steps) await runStep(step, { devices, network, writeLog });
     await endFaults(devices, network);
+    await logGamesKeptLive(phone, writeLog);
 
     await expectDevicesToAgree(devices);
     await expectNoLostWrite(phone.store, writeLog.listFinalVersions());

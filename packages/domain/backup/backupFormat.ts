@@ -1,6 +1,6 @@
-import type { GameRecords } from "../game/gameRecords";
+import { flattenGameRecords, type GameRecords } from "../game/gameRecords";
 import { RECORD_FORMAT_VERSION } from "../record/fieldSchemas";
-import type { SyncRecord } from "../record/syncRecord";
+import { isPlayRecord, type SyncRecord } from "../record/syncRecord";
 
 export const BACKUP_FORMAT_NAME = "shotstone-backup";
 
@@ -14,14 +14,12 @@ export const REPLACEMENT_CHARACTER = "\uFFFD";
  * True for the tombstone of a game, its details, a season or a league, which a backup omits and a
  * restore reverts. The tombstone of an end or a shot is a correction, and merges like any edit.
  */
-export function isDeletion({ deleted, recordType }: SyncRecord): boolean {
-  return deleted && recordType !== "end" && recordType !== "shot";
+export function isDeletion(record: SyncRecord): boolean {
+  return record.deleted && !isPlayRecord(record);
 }
 
-/** The `game` record is last, so that the upload after a restore sends it after its ends. */
-export function selectBackupRecords({ game, details, ends, shots }: GameRecords): SyncRecord[] {
-  if (game.deleted) return [];
-  return [...ends, ...shots, ...(details ? [details] : []), game];
+export function selectBackupRecords(records: GameRecords): SyncRecord[] {
+  return records.game.deleted ? [] : flattenGameRecords(records);
 }
 
 /** Returns one line of JSON per record, without the deletions. */

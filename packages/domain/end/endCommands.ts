@@ -5,7 +5,7 @@ import { readGame } from "../game/readGame";
 import { type CommandContext, reviseRecord } from "../record/recordVersion";
 import type { SyncRecord } from "../record/syncRecord";
 import { formatTimestamp } from "../time/timestamp";
-import { createNextEnd, findEndGroup, getEndRecord } from "./endRecords";
+import { createNextEnd, findEndGroup, findUnplayedEndNumber, getEndRecord } from "./endRecords";
 import type { EndScore } from "./endScore";
 
 function assertEndIsNotOpen(records: GameRecords, endId: string): void {
@@ -63,7 +63,9 @@ export function addEnd(
 
   const { lastActivityAt } = readGame(records);
   const end = createNextEnd(records, context);
-  return [{ ...end, scorer, points, startedAt: lastActivityAt, closedAt: lastActivityAt }];
+  // The scoring device may have played on offline. Ends with one number merge instead of adding up.
+  const number = findUnplayedEndNumber(records) ?? end.number;
+  return [{ ...end, number, scorer, points, startedAt: lastActivityAt, closedAt: lastActivityAt }];
 }
 
 /** Deletes an end with its shots. Later ends are not rewritten; readers renumber them. */

@@ -21,6 +21,17 @@ export function createNextEnd(records: GameRecords, context: CommandContext): En
   };
 }
 
+/** Returns the stored number of the empty end that was open when the game was closed, if any. */
+export function findUnplayedEndNumber(records: GameRecords): number | null {
+  const ends = records.ends.filter((end) => !end.deleted);
+  if (ends.length === 0) return null;
+
+  const lastNumber = Math.max(...ends.map((end) => end.number));
+  const lastDisplayedId = readGame(records).ends.at(-1)?.id;
+  const isDisplayed = ends.some((end) => end.id === lastDisplayedId && end.number === lastNumber);
+  return isDisplayed ? null : lastNumber;
+}
+
 export function getEndRecord(records: GameRecords, endId: string): EndRecord {
   const record = records.ends.find((end) => end.id === endId && !end.deleted);
   if (!record) {

@@ -28,13 +28,9 @@ export function groupRecordsByGame(records: SyncRecord[]): GameRecords[] {
   return [...groups.values()];
 }
 
-export function flattenGameRecords({
-  game,
-  details,
-  ends,
-  shots,
-}: GameRecords): [GameRecord, ...SyncRecord[]] {
-  return [game, ...(details ? [details] : []), ...ends, ...shots];
+/** The `game` record is last, so that an upload never shows a final game without its ends. */
+export function flattenGameRecords({ game, details, ends, shots }: GameRecords): SyncRecord[] {
+  return [...ends, ...shots, ...(details ? [details] : []), game];
 }
 
 /** Returns `records` as they are after a command's `changes` have been saved. */

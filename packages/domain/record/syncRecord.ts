@@ -48,3 +48,7 @@ export function getRecordGameId(record: SyncRecord): string | null {
   if (record.recordType === "game") return record.id;
   return "gameId" in record ? record.gameId : null;
 }
+
+export function isPlayRecord({ recordType }: SyncRecord): boolean {
+  return recordType === "end" || recordType === "shot";
+}

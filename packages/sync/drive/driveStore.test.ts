@@ -32,7 +32,8 @@ test("an upload creates a file named after the record, with the payload as descr
 
 test("the 1,000-byte limit of the description counts bytes, not characters", async () => {
   const { server, createStore } = await startTestDrive();
-  const [, details] = buildEightEndGame({ notes: "é".repeat(400) });
+  const records = buildEightEndGame({ notes: "é".repeat(400) });
+  const details = records.find((record) => record.recordType === "gameDetails");
 
   await createStore().putRecord(details);
 

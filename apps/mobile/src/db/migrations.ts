@@ -126,6 +126,9 @@ const INITIAL_SCHEMA = `
   -- During a full listing, the local records that no page has contained yet.
   CREATE TABLE unlisted_records (record_id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
 
+  -- From a restore until the next completed pull, the records that an earlier deletion must not remove.
+  CREATE TABLE restored_records (record_id TEXT PRIMARY KEY, restored_at TEXT NOT NULL) STRICT;
+
   -- Pulled payloads that failed validation. An oversized payload is counted but stored as NULL.
   CREATE TABLE rejected_records (digest TEXT PRIMARY KEY, payload TEXT) STRICT;
 

@@ -6,9 +6,9 @@ import { HOUR_MS } from "@shotstone/domain";
 import { expect, test } from "vitest";
 
 import { createBackup } from "../repositories/backup/backupRepository";
-import { getGame, saveGameCommand } from "../repositories/game/gameRepository";
+import { getGame, saveGameCommand, savePastGame } from "../repositories/game/gameRepository";
 import { restoreBackup } from "../testing/restoreBackup";
-import { saveTestGames } from "../testing/saveTestGames";
+import { PAST_GAME, saveTestGames } from "../testing/saveTestGames";
 
 /** The old phone has one game and a backup of it. The new phone is empty, with sync off. */
 async function setUpPhones() {
@@ -24,9 +24,9 @@ async function setUpPhones() {
   const [gameId] = await saveTestGames(oldPhone.store, [{ details: { opponent: "Team Roy" } }]);
   const backup = await createBackup(oldPhone.store);
 
-  async function deleteOnOldPhone() {
+  async function deleteOnOldPhone(id) {
     clock.advanceTime(HOUR_MS);
-    await saveGameCommand(oldPhone.store, gameId, { type: "deleteGame" });
+    await saveGameCommand(oldPhone.store, id, { type: "deleteGame" });
     await oldPhone.service.pushChanges();
   }
   async function restoreOnNewPhone() {
@@ -38,7 +38,7 @@ async function setUpPhones() {
 
 test("a game restored before the first sync survives its earlier deletion", async () => {
   const { newPhone, gameId, deleteOnOldPhone, restoreOnNewPhone } = await setUpPhones();
-  await deleteOnOldPhone();
+  await deleteOnOldPhone(gameId);
   await restoreOnNewPhone();
 
   await newPhone.service.enable();
@@ -50,7 +50,7 @@ test("a game restored before the first sync survives its earlier deletion", asyn
 
 test("a game restored before the first sync returns to the device that deleted it", async () => {
   const { oldPhone, newPhone, gameId, deleteOnOldPhone, restoreOnNewPhone } = await setUpPhones();
-  await deleteOnOldPhone();
+  await deleteOnOldPhone(gameId);
   await restoreOnNewPhone();
   await newPhone.service.enable();
 
@@ -64,9 +64,24 @@ test("a game restored before the first sync returns to the device that deleted i
 test("a deletion that follows the restore wins", async () => {
   const { newPhone, gameId, deleteOnOldPhone, restoreOnNewPhone } = await setUpPhones();
   await restoreOnNewPhone();
-  await deleteOnOldPhone();
+  await deleteOnOldPhone(gameId);
 
   await newPhone.service.enable();
 
   expect(await getGame(newPhone.store, gameId)).toBeNull();
+});
+
+test("a restore does not revert the deletion of a game that is not in the backup", async () => {
+  const { oldPhone, newPhone, deleteOnOldPhone, restoreOnNewPhone } = await setUpPhones();
+  const otherGameId = await savePastGame(oldPhone.store, PAST_GAME);
+  await oldPhone.service.pushChanges();
+  await newPhone.service.enable();
+  newPhone.service.disable();
+  await saveGameCommand(newPhone.store, otherGameId, { type: "updateGameSetup", plannedEnds: 6 });
+  await deleteOnOldPhone(otherGameId);
+  await restoreOnNewPhone();
+
+  await newPhone.service.enable();
+
+  expect(await getGame(newPhone.store, otherGameId)).toBeNull();
 });

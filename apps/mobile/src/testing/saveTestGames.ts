@@ -4,6 +4,14 @@ import { createTestContext } from "@shotstone/domain/testing/createTestContext";
 
 import { saveRecords } from "../repositories/store/saveRecords";
 
+export const PAST_GAME = {
+  hammerFirstEnd: "us",
+  plannedEnds: 8,
+  gameFormat: "fours",
+  startedAt: "2027-01-02T17:00:00.000Z",
+  ends: [{ scorer: "us", points: 2 }],
+};
+
 const ENDS_BY_RESULT = {
   win: [{ scorer: "us", points: 2 }],
   loss: [{ scorer: "them", points: 1 }],

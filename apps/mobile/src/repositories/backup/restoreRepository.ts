@@ -17,7 +17,7 @@ import type { PickedFile } from "../../services/appServices";
 import { createCommandContext, type LocalStore } from "../store/localStore";
 import { loadRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
-import { saveRestoreTime } from "./restoreTimeRepository";
+import { markRecordsRestored } from "./restoredRecordRepository";
 import { splitProgress } from "./splitProgress";
 
 /** A valid backup, and what restoring it would write. */
@@ -86,7 +86,7 @@ export async function restoreRecords(
     store,
     async (transaction, context) => {
       const changes = await planChanges(transaction, records, context, onPlanningProgress);
-      if (changes.length > 0) await saveRestoreTime(transaction, context.now);
+      await markRecordsRestored(transaction, records, context.now);
       return changes.map((change) => change.record);
     },
     onSavingProgress,

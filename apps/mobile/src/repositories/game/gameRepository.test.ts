@@ -1,9 +1,10 @@
 import { openMemoryStore } from "@shotstone/dev/openMemoryStore";
 import { expect, test } from "vitest";
 
+import { PAST_GAME } from "../../testing/saveTestGames";
 import { listLatestGames, sumGames } from "../history/gameSummaryRepository";
 import { createSyncRepository } from "../sync/syncRepository";
-import { getGame, saveGameCommand, saveStartedGame } from "./gameRepository";
+import { getGame, saveGameCommand, savePastGame, saveStartedGame } from "./gameRepository";
 
 const LOG_SHOT = { type: "logShot", call: "draw", turn: "in", result: "good" };
 const FINISH_GAME = { type: "finishGame" };
@@ -52,7 +53,7 @@ test("a write that fails at its last step queues nothing", async () => {
   await expect(runCommand(LOG_SHOT)).rejects.toThrow("I/O error");
 
   const entries = await createSyncRepository(store).listQueueEntries(10);
-  expect(entries.map((entry) => entry.record.recordType)).toEqual(["game", "end"]);
+  expect(entries.map((entry) => entry.record.recordType)).toEqual(["end", "game"]);
 });
 
 test("a correction to a final game changes the summed record", async () => {
@@ -93,4 +94,24 @@ test("a stone in a live game is not reported as a change to the history", async 
   await runCommand(LOG_SHOT);
 
   expect(commits).toMatchObject([{ hasHistoryChanges: false }]);
+});
+
+test("past games of one day are listed in order of entry", async () => {
+  const store = await openMemoryStore();
+
+  for (const points of [1, 2, 3, 4, 5]) {
+    await savePastGame(store, { ...PAST_GAME, ends: [{ scorer: "us", points }] });
+  }
+
+  const games = await listLatestGames(store, {}, 5);
+  expect(games.map((game) => game.pointsFor)).toEqual([5, 4, 3, 2, 1]);
+});
+
+test("a past game is queued after its ends", async () => {
+  const store = await openMemoryStore();
+
+  await savePastGame(store, PAST_GAME);
+
+  const entries = await createSyncRepository(store).listQueueEntries(10);
+  expect(entries.map(({ record }) => record.recordType)).toEqual(["end", "game"]);
 });

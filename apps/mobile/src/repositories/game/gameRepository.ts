@@ -1,7 +1,7 @@
 import {
   addPastGame,
-  type CommandContext,
   flattenGameRecords,
+  formatTimestamp,
   type Game,
   type GameCommand,
   GameCommandError,
@@ -16,7 +16,7 @@ import {
 } from "@shotstone/domain";
 
 import type { SqlReader } from "../../db/database";
-import type { LocalStore } from "../store/localStore";
+import { createCommandContext, type LocalStore } from "../store/localStore";
 import { loadGameRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
 
@@ -35,24 +35,29 @@ export async function getGame(store: LocalStore, gameId: string): Promise<Game |
   return { ...game, details: { ...game.details, ...references } };
 }
 
-async function saveNewGame(
-  store: LocalStore,
-  createRecords: (context: CommandContext) => GameRecords,
-): Promise<string> {
-  const [game] = await saveRecords(store, (_, context) =>
-    flattenGameRecords(createRecords(context)),
-  );
-  return game.id;
+async function saveNewGame(store: LocalStore, records: GameRecords): Promise<string> {
+  await saveRecords(store, () => flattenGameRecords(records));
+  return records.game.id;
 }
 
 /** Returns the id of the new live game. */
-export function saveStartedGame(store: LocalStore, setup: GameSetup): Promise<string> {
-  return saveNewGame(store, (context) => startGame(setup, context));
+export async function saveStartedGame(store: LocalStore, setup: GameSetup): Promise<string> {
+  return saveNewGame(store, startGame(setup, createCommandContext(store)));
 }
 
-/** Returns the id of the new final game. */
-export function savePastGame(store: LocalStore, input: PastGameInput): Promise<string> {
-  return saveNewGame(store, (context) => addPastGame(input, context));
+async function findUnusedStart(reader: SqlReader, startedAt: string): Promise<string> {
+  const rows = await reader.queryRows(
+    "SELECT 1 FROM game_summaries WHERE status = 'final' AND started_at = ?",
+    [startedAt],
+  );
+  if (rows.length === 0) return startedAt;
+  return findUnusedStart(reader, formatTimestamp(Date.parse(startedAt) + 1));
+}
+
+/** Returns the id of the new final game. Games with one `startedAt` are listed in order of entry. */
+export async function savePastGame(store: LocalStore, input: PastGameInput): Promise<string> {
+  const startedAt = await findUnusedStart(store.database, input.startedAt);
+  return saveNewGame(store, addPastGame({ ...input, startedAt }, createCommandContext(store)));
 }
 
 export async function requireGameRecords(reader: SqlReader, gameId: string): Promise<GameRecords> {

@@ -28,7 +28,7 @@ async function storeRecords(
 }
 
 /** Replacing an entry gives it a new sequence, which keeps the queue in the order of last write. */
-function queueRecords(transaction: Transaction, records: SyncRecord[]): Promise<void> {
+export function queueRecords(transaction: Transaction, records: SyncRecord[]): Promise<void> {
   return transaction.runStatement(
     "REPLACE INTO sync_queue (record_id) SELECT value FROM json_each(?) ORDER BY key",
     [JSON.stringify(records.map((record) => record.id))],

@@ -12,13 +12,14 @@ export async function listQueueEntries(reader: SqlReader, limit: number): Promis
   return rows.map(({ sequence, payload }) => ({ sequence, record: JSON.parse(payload) }));
 }
 
-export async function loadQueuedRecords(reader: SqlReader, ids: string[]): Promise<SyncRecord[]> {
-  const rows = await reader.queryRows<{ payload: string }>(
-    `SELECT payload FROM sync_queue JOIN records ON records.id = record_id
-     WHERE record_id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(ids)],
+/** True if an end or a shot of the game `gameId` is waiting to be uploaded. */
+export async function hasQueuedPlay(reader: SqlReader, gameId: string): Promise<boolean> {
+  const rows = await reader.queryRows(
+    `SELECT 1 FROM records JOIN sync_queue ON record_id = records.id
+     WHERE game_id = ? AND record_type IN ('end', 'shot') LIMIT 1`,
+    [gameId],
   );
-  return rows.map((row) => JSON.parse(row.payload));
+  return rows.length > 0;
 }
 
 /** Starts a full listing by assuming that the cloud lacks every local record. */

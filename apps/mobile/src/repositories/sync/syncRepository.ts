@@ -1,3 +1,4 @@
+import { type CommandContext, type SyncRecord, selectNewerRecords } from "@shotstone/domain";
 import {
   type PulledPage,
   parsePayloads,
@@ -6,10 +7,14 @@ import {
 } from "@shotstone/sync";
 
 import type { SqlReader, SqlValue, Transaction } from "../../db/database";
-import { revertDeletionsBeforeRestore } from "../backup/restoreTimeRepository";
+import {
+  clearRestoredMarks,
+  revertDeletionsBeforeRestore,
+} from "../backup/restoredRecordRepository";
 import { createCommandContext, type LocalStore } from "../store/localStore";
 import { getMetadata, setMetadata } from "../store/metadataRepository";
-import { mergeRecords } from "../store/saveRecords";
+import { mergeRecords, queueRecords } from "../store/saveRecords";
+import { keepOwnGamesLive } from "./keepOwnGamesLive";
 import {
   addRejectedPayloads,
   clearRejectedPayloads,
@@ -71,6 +76,19 @@ function clearCursor(transaction: Transaction): Promise<void> {
   return transaction.runStatement("DELETE FROM metadata WHERE key = ?", [CURSOR_KEY]);
 }
 
+/** Returns new local versions that beat the pulled records which this device must not accept. */
+async function createOverridingRecords(
+  reader: SqlReader,
+  pulledRecords: SyncRecord[],
+  context: CommandContext,
+): Promise<SyncRecord[]> {
+  const newestRecords = selectNewerRecords(pulledRecords, new Map());
+  return [
+    ...(await keepOwnGamesLive(reader, newestRecords, context)),
+    ...(await revertDeletionsBeforeRestore(reader, newestRecords, context)),
+  ];
+}
+
 async function savePage(store: LocalStore, page: PulledPage): Promise<void> {
   const changes = await store.database.runTransaction(async (transaction) => {
     if (page.sinceCursor === null) {
@@ -79,12 +97,16 @@ async function savePage(store: LocalStore, page: PulledPage): Promise<void> {
       await clearRejectedPayloads(transaction);
     }
     const context = createCommandContext(store);
-    const undeletedRecords = await revertDeletionsBeforeRestore(transaction, page.records, context);
-    const changes = await mergeRecords(transaction, [...page.records, ...undeletedRecords]);
+    const overridingRecords = await createOverridingRecords(transaction, page.records, context);
+    const changes = await mergeRecords(transaction, [...page.records, ...overridingRecords]);
+    await queueRecords(transaction, overridingRecords);
     await markRecordsListed(transaction, page.records);
     await addRejectedPayloads(transaction, page.rejectedPayloads);
     await setMetadata(transaction, CURSOR_KEY, page.cursor);
-    if (!page.hasMore) await queueUnlistedRecords(transaction);
+    if (!page.hasMore) {
+      await queueUnlistedRecords(transaction);
+      await clearRestoredMarks(transaction);
+    }
     return changes;
   });
   store.publishCommit(changes, "cloud");
