@@ -1,25 +1,49 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { getLocalDate } from "@shotstone/domain";
 import dayjs from "dayjs";
+import { useEffect, useEffectEvent } from "react";
 import { Platform } from "react-native";
 
 import type { DatePickerProps } from "./appServices";
 
-/** An inline calendar on iOS and a dialog on Android. */
-export function SystemDatePicker({ label, date, maximumDate, onChange, onClose }: DatePickerProps) {
-  const isDialog = Platform.OS === "android";
+function parseDates({ date, maximumDate }: DatePickerProps): { value: Date; maximumDate?: Date } {
+  return {
+    value: dayjs(date).toDate(),
+    maximumDate: maximumDate ? dayjs(maximumDate).toDate() : undefined,
+  };
+}
+
+function IosCalendar(props: DatePickerProps) {
   return (
     <DateTimePicker
-      accessibilityLabel={label}
+      {...parseDates(props)}
+      accessibilityLabel={props.label}
       mode="date"
-      display={isDialog ? "default" : "inline"}
-      value={dayjs(date).toDate()}
-      maximumDate={maximumDate ? dayjs(maximumDate).toDate() : undefined}
-      onValueChange={(_event, value) => {
-        if (isDialog) onClose();
-        onChange(getLocalDate(value.getTime()));
-      }}
-      onDismiss={onClose}
+      display="inline"
+      onValueChange={(_event, value) => props.onChange(getLocalDate(value.getTime()))}
     />
   );
 }
+
+/** Opens once. The library's component would reset the selection whenever a callback changes. */
+function AndroidDateDialog(props: DatePickerProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      ...parseDates(props),
+      onValueChange(_event, value) {
+        props.onClose();
+        props.onChange(getLocalDate(value.getTime()));
+      },
+      onDismiss: props.onClose,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, []);
+
+  return null;
+}
+
+export const SystemDatePicker = Platform.OS === "android" ? AndroidDateDialog : IosCalendar;
