@@ -17,7 +17,6 @@ const TRANSPILED_PACKAGES = [
   "uuid",
   "@shopify/flash-list",
   "d3-",
-  "internmap",
 ];
 
 function createProject(platform) {

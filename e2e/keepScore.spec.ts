@@ -76,6 +76,18 @@ test.describe("during a game", () => {
     );
   });
 
+  test("a double tap on Undo last in the middle of a shot removes no shot", async ({ page }) => {
+    await logShot(page, "Draw, in-turn, good");
+    await pressButton(page, /^Hit/);
+
+    await doubleTapButton(page, "Undo last");
+
+    await pressButton(page, "Edit score");
+    await expect(page.getByRole("button", { name: /-turn/ })).toHaveAccessibleName(
+      "Good Draw · In-turn",
+    );
+  });
+
   test("a double tap on Blank scores one end", async ({ page }) => {
     await pressButton(page, "End score");
 

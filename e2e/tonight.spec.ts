@@ -42,6 +42,6 @@ test.describe("with French as the system language", () => {
   test("Tonight is in French", async ({ page, openScenario }) => {
     await openScenario("liveGame");
 
-    await expect(page.getByText("Manche 6 de 8")).toBeVisible();
+    await expect(page.getByText("Manche 6 sur 8")).toBeVisible();
   });
 });

@@ -20,6 +20,7 @@ export * from "./game/gameRecords";
 export * from "./game/keepGameLive";
 export * from "./game/linescore";
 export * from "./game/readGame";
+export { isScoredOnOtherDevice } from "./game/reviseGame";
 export * from "./game/selectTonightGames";
 export * from "./game/side";
 export { getUndoTarget, type UndoTarget } from "./game/undoLastAction";

@@ -1,9 +1,7 @@
 import { type EndScore, type GameFormat, SIDES } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
-import {
-  listPointRows,
-  useEndScoreEntry,
-} from "@shotstone/mobile/src/components/scoring/useEndScoreEntry";
+import { listPointRows } from "@shotstone/mobile/src/components/scoring/listPointRows";
+import { useEndScoreEntry } from "@shotstone/mobile/src/components/scoring/useEndScoreEntry";
 
 import { WatchButton } from "../parts/WatchButton";
 import { WatchButtonRow } from "../parts/WatchButtonRow";

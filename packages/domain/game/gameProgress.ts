@@ -51,3 +51,11 @@ export function getFinishedAt(game: Game): string {
 export function getGameDuration(game: Game): number {
   return Date.parse(getFinishedAt(game)) - Date.parse(game.startedAt);
 }
+
+/** A past game is entered by date alone, and is stored with no duration. */
+export function hasStartTime(
+  game: Pick<Game, "status" | "startedAt">,
+  finishedAt: string,
+): boolean {
+  return game.status === "live" || finishedAt !== game.startedAt;
+}

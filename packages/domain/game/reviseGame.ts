@@ -1,7 +1,10 @@
 import { type CommandContext, reviseRecord } from "../record/recordVersion";
 import type { GameRecord } from "./gameRecord";
 
-export function isScoredOnOtherDevice(game: GameRecord, context: CommandContext): boolean {
+export function isScoredOnOtherDevice(
+  game: Pick<GameRecord, "status" | "scoringDeviceId">,
+  context: Pick<CommandContext, "deviceId">,
+): boolean {
   return game.status === "live" && game.scoringDeviceId !== context.deviceId;
 }
 

@@ -11,6 +11,8 @@ export type GameDetailsDraft = {
   values: GameDetails;
   /** The fields of `values` that were taken from the profile or from an earlier game. */
   prefilledFields: (keyof GameDetails)[];
+  /** The user picked a season, or none. Creating one in the form can change the stored value. */
+  isSeasonChosen?: boolean;
 };
 
 function findEarlierGameThatDay(game: Game, recentGames: GameSummary[]): GameSummary | undefined {
@@ -60,6 +62,7 @@ export function selectDetailsChanges(
   const changedFields = DETAIL_FIELDS.filter(
     (field) =>
       submitted[field] !== draft.values[field] ||
+      (field === "seasonId" && draft.isSeasonChosen) ||
       (draft.prefilledFields.includes(field) && storedGame.details[field] === null),
   );
   return Object.fromEntries(changedFields.map((field) => [field, submitted[field]]));

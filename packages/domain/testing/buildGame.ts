@@ -12,11 +12,12 @@ export function buildGameRecords({
   ends = [],
   details = undefined,
   isFinished = true,
+  durationMs = 0,
   context = createTestContext(),
 } = {}) {
   let records = startGame({ hammerFirstEnd, plannedEnds, gameFormat }, context);
-  function runCommand(command) {
-    records = applyGameChanges(records, runGameCommand(records, command, context));
+  function runCommand(command, now = context.now) {
+    records = applyGameChanges(records, runGameCommand(records, command, { ...context, now }));
   }
 
   for (const { scorer, points = 0, shots = [] } of ends) {
@@ -28,7 +29,7 @@ export function buildGameRecords({
     if (scorer) runCommand({ type: "scoreEnd", endId, scorer, points });
   }
   if (details) runCommand({ type: "saveGameDetails", details });
-  if (isFinished) runCommand({ type: "finishGame" });
+  if (isFinished) runCommand({ type: "finishGame" }, context.now + durationMs);
   return records;
 }
 

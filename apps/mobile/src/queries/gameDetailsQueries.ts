@@ -25,10 +25,9 @@ export function useGameWithDraft(gameId: string): UseQueryResult<GameWithDraft |
 
 export function useSaveDetailsDraft(
   gameId: string,
-  draft: GameDetailsDraft,
-): UseMutationResult<void, Error, GameDetails> {
+): UseMutationResult<void, Error, { draft: GameDetailsDraft; submitted: GameDetails }> {
   const { store } = useDevice();
   return useMutation({
-    mutationFn: (submitted) => saveDetailsDraft(store, gameId, draft, submitted),
+    mutationFn: ({ draft, submitted }) => saveDetailsDraft(store, gameId, draft, submitted),
   });
 }

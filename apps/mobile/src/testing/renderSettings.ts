@@ -1,10 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
-
+import { openTab } from "./openTab";
 import { renderApp } from "./renderApp";
 
 /** Calls `renderApp` and opens the Settings tab. */
 export async function renderSettings(scenarioName, serviceOverrides) {
   const environment = await renderApp(scenarioName, serviceOverrides);
-  await userEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  await openTab("Settings");
   return environment;
 }

@@ -21,11 +21,15 @@ export async function startPhoneGame() {
   await screen.findByText("What was the call?");
 }
 
+export async function finishPhoneGame() {
+  await pressButton("Finish game");
+  await userEvent.press(screen.getByText("Finish game"));
+}
+
 /** Blanks the first end from the logger, then finishes the game. */
 export async function finishAfterOneEnd() {
   await pressButton("End score");
   await pressButton("Blank end");
   await screen.findByText("End 2 of 8");
-  await pressButton("Finish game");
-  await userEvent.press(screen.getByText("Finish game"));
+  await finishPhoneGame();
 }

@@ -48,6 +48,8 @@ test("a failed write says that nothing changed", async () => {
 test("cancelling the picker shows no error", async () => {
   await chooseFile(null);
 
+  await screen.findByRole("button", { name: /^Choose/, busy: false });
+
   expect(screen.getByText("Bring your games back")).toBeOnTheScreen();
 });
 

@@ -52,8 +52,14 @@ test("a game's row has its linescore and statistics", async () => {
   });
 });
 
+test("a game entered by date has no start time", async () => {
+  const [row] = await exportRows(createGamesTable, [{ ends: ENDS, durationMs: 0 }]);
+
+  expect(row["Start time"]).toBe("");
+});
+
 test("a game is dated in local time", async () => {
-  const [row] = await exportRows(createGamesTable, [{ ends: ENDS }]);
+  const [row] = await exportRows(createGamesTable, [{ ends: ENDS, durationMs: HOUR_MS / 2 }]);
 
   expect(row).toMatchObject({ Date: "2027-01-07", "Start time": "20:00" });
 });

@@ -5,8 +5,10 @@ import {
   type End,
   type Game,
   type GameCounts,
+  getFinishedAt,
   getGameResult,
   getLocalDate,
+  hasStartTime,
   SHOT_CALLS,
   SHOT_POINTS,
   SHOT_RESULTS,
@@ -60,10 +62,14 @@ function createLabels<Value extends string>(
   >;
 }
 
+function formatStartTime(game: Game): string | null {
+  return hasStartTime(game, getFinishedAt(game)) ? dayjs(game.startedAt).format("HH:mm") : null;
+}
+
 function createCommonColumns(t: CsvTranslator): Column<ExportedGame>[] {
   return [
     [t("csv.date"), ({ game }) => getLocalDate(game.startedAt)],
-    [t("csv.startTime"), ({ game }) => dayjs(game.startedAt).format("HH:mm")],
+    [t("csv.startTime"), ({ game }) => formatStartTime(game)],
     [t("csv.opponent"), ({ game }) => game.details.opponent],
     [t("csv.event"), ({ game }) => game.details.event],
     [t("csv.season"), ({ seasonName }) => seasonName],

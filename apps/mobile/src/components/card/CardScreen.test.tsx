@@ -1,15 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { openTab } from "../../testing/openTab";
 import { renderApp } from "../../testing/renderApp";
+import { selectOption } from "../../testing/selectOption";
 
 async function renderCard(scenarioName) {
   await renderApp(scenarioName);
-  fireEvent.press(screen.getByRole("tab", { name: "Card" }));
-}
-
-async function selectFilter(filterName, optionName) {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${filterName}:`)));
-  fireEvent.press(await screen.findByRole("radio", { name: optionName }));
+  await openTab("Card");
 }
 
 async function listSectionTitles() {
@@ -76,7 +73,7 @@ test("it opens on the latest season, compared with the one before", async () => 
 test("two seasons reveal the sample player's weak shot", async () => {
   await renderCard("finishedGame");
 
-  await selectFilter("Season", "All seasons");
+  await selectOption("Season", "All seasons");
 
   expect(await screen.findByText("Practise your out-turn draw")).toBeOnTheScreen();
 });
@@ -84,7 +81,7 @@ test("two seasons reveal the sample player's weak shot", async () => {
 test("the format selector narrows the record", async () => {
   await renderCard("finishedGame");
 
-  await selectFilter("Format", "Doubles");
+  await selectOption("Format", "Doubles");
 
   expect(await screen.findByText("6 games")).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { Pressable, View } from "react-native";
 
 import { Card, Text } from "../common";
-import { ResultBadge } from "../game";
+import { formatScore, ResultBadge } from "../game";
 
 const SLOT_INDEXES = [0, 1, 2, 3, 4];
 
@@ -19,7 +19,7 @@ function EmptySlot() {
 function GameButton({ game }: { game: GameSummary }) {
   const { t } = useTranslation("game");
   const navigation = useNavigation();
-  const score = `${game.pointsFor}–${game.pointsAgainst}`;
+  const score = formatScore(game.pointsFor, game.pointsAgainst);
   const date = useFormatters().formatLongDate(game.startedAt);
   const labelParts = [`${t(`result.${game.result}`)} ${score}`, game.opponent, date];
 

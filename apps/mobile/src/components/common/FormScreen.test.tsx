@@ -1,8 +1,9 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { useController, useForm } from "react-hook-form";
 
+import { enterText } from "../../testing/enterText";
 import { pressButton } from "../../testing/pressButton";
 import { renderComponent } from "../../testing/renderComponent";
 import { FormScreen, Text, TextField } from ".";
@@ -30,8 +31,6 @@ function renderForm(onSubmit = async () => {}) {
   );
 }
 
-const enterName = (name) => userEvent.paste(screen.getByLabelText("Name"), name);
-
 test("Cancel leaves an unedited form without asking", async () => {
   renderForm();
 
@@ -42,7 +41,7 @@ test("Cancel leaves an unedited form without asking", async () => {
 
 test("Cancel asks before leaving an edited form", async () => {
   renderForm();
-  await enterName("Robin");
+  await enterText("Name", "Robin");
 
   await pressButton("Cancel");
 
@@ -51,7 +50,7 @@ test("Cancel asks before leaving an edited form", async () => {
 
 test("Discard leaves an edited form", async () => {
   renderForm();
-  await enterName("Robin");
+  await enterText("Name", "Robin");
   await pressButton("Cancel");
 
   await pressButton("Discard");
@@ -61,7 +60,7 @@ test("Discard leaves an edited form", async () => {
 
 test("a successful save leaves without asking", async () => {
   renderForm();
-  await enterName("Robin");
+  await enterText("Name", "Robin");
 
   await pressButton("Save");
 
@@ -70,7 +69,7 @@ test("a successful save leaves without asking", async () => {
 
 test("a failed save keeps the entered text", async () => {
   renderForm(() => Promise.reject(new Error("disk is full")));
-  await enterName("Robin");
+  await enterText("Name", "Robin");
 
   await pressButton("Save");
 
@@ -80,7 +79,7 @@ test("a failed save keeps the entered text", async () => {
 test("a second press during a save does not submit again", async () => {
   const onSubmit = jest.fn(() => new Promise(() => {}));
   renderForm(onSubmit);
-  await enterName("Robin");
+  await enterText("Name", "Robin");
   await pressButton("Save");
 
   await pressButton("Save");
@@ -90,7 +89,7 @@ test("a second press during a save does not submit again", async () => {
 
 test("Cancel during a save does not offer to discard it", async () => {
   renderForm(() => new Promise(() => {}));
-  await enterName("Robin");
+  await enterText("Name", "Robin");
   await pressButton("Save");
 
   await pressButton("Cancel");

@@ -1,12 +1,13 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { openTab } from "../../testing/openTab";
 import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
 import { selectRadio } from "../../testing/scoring";
 
 beforeEach(async () => {
   await renderApp("singleGame");
-  await userEvent.press(screen.getByRole("tab", { name: "Games" }));
+  await openTab("Games");
   await pressButton("Add a past game");
 });
 

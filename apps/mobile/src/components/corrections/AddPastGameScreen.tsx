@@ -1,51 +1,35 @@
-import { getLocalDate, isPastPlannedEnds } from "@shotstone/domain";
+import { isPastPlannedEnds } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
-import { useRef } from "react";
-import { useController, useForm } from "react-hook-form";
 
 import type { StackScreenProps } from "../../navigation/routes";
-import { useAddPastGame } from "../../queries/scoringQueries";
-import { useServices } from "../../services/ServicesContext";
-import { createFormResolver, DateField, FieldError, FieldLabel, FormScreen } from "../common";
+import { DateField, FieldError, FieldLabel, FormScreen } from "../common";
 import { Linescore, ScoreboardPanel } from "../game";
 import { GameOptionFields } from "../scoring/GameOptionFields";
-import { buildPreviewGame } from "./buildPreviewGame";
 import { FirstHammerField } from "./FirstHammerField";
 import { LinescoreKeypad } from "./LinescoreKeypad";
-import { buildPastGameInput, type PastGameFormValues, pastGameFormSchema } from "./pastGameForm";
+import { usePastGameForm } from "./usePastGameForm";
 
 export function AddPastGameScreen({ navigation }: StackScreenProps<"AddPastGame">) {
   const { t } = useTranslation("scoring");
-  const { clock } = useServices();
-  const addPastGame = useAddPastGame();
-  const savedGameIdRef = useRef("");
-  const today = getLocalDate(clock.getTime());
-
-  const form = useForm<PastGameFormValues>({
-    resolver: createFormResolver(pastGameFormSchema),
-    defaultValues: {
-      date: today,
-      setup: { hammerFirstEnd: "us", plannedEnds: 8, gameFormat: "fours" },
-      ends: [],
-    },
-  });
-  const { field: date } = useController({ control: form.control, name: "date" });
-  const { field: setup } = useController({ control: form.control, name: "setup" });
-  const { field: ends, fieldState } = useController({ control: form.control, name: "ends" });
-  const previewGame = buildPreviewGame(setup.value, ends.value);
-  const endsError = t(ends.value.length === 0 ? "pastGame.noEnds" : "pastGame.tooManyPoints");
-
-  async function saveGame(values: PastGameFormValues): Promise<void> {
-    const input = buildPastGameInput(values, clock.getTime());
-    savedGameIdRef.current = await addPastGame.mutateAsync(input);
-  }
+  const {
+    form,
+    today,
+    date,
+    ends,
+    endsError,
+    setup,
+    previewGame,
+    updateSetup,
+    saveGame,
+    getSavedGameId,
+  } = usePastGameForm();
 
   return (
     <FormScreen
       title={t("pastGame.title")}
       form={form}
       onSubmit={saveGame}
-      onSaved={() => navigation.replace("Recap", { gameId: savedGameIdRef.current })}
+      onSaved={() => navigation.replace("Recap", { gameId: getSavedGameId() })}
     >
       <DateField
         label={t("pastGame.date")}
@@ -54,8 +38,8 @@ export function AddPastGameScreen({ navigation }: StackScreenProps<"AddPastGame"
         onChange={date.onChange}
       />
       <FirstHammerField
-        value={setup.value.hammerFirstEnd}
-        onChange={(hammerFirstEnd) => setup.onChange({ ...setup.value, hammerFirstEnd })}
+        value={setup.hammerFirstEnd}
+        onChange={(hammerFirstEnd) => updateSetup({ hammerFirstEnd })}
       />
       <FieldLabel
         label={
@@ -64,19 +48,12 @@ export function AddPastGameScreen({ navigation }: StackScreenProps<"AddPastGame"
             : t("pastGame.nextEnd", { number: ends.value.length + 1 })
         }
       />
-      {fieldState.invalid && <FieldError error={endsError} />}
+      {endsError && <FieldError error={endsError} />}
       <ScoreboardPanel hasRings={false}>
         <Linescore game={previewGame} />
       </ScoreboardPanel>
-      <LinescoreKeypad
-        gameFormat={setup.value.gameFormat}
-        ends={ends.value}
-        onChange={ends.onChange}
-      />
-      <GameOptionFields
-        options={setup.value}
-        onChange={(changes) => setup.onChange({ ...setup.value, ...changes })}
-      />
+      <LinescoreKeypad gameFormat={setup.gameFormat} ends={ends.value} onChange={ends.onChange} />
+      <GameOptionFields options={setup} onChange={updateSetup} />
     </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { Game, GameCommand } from "@shotstone/domain";
+import type { End, Game, GameCommand } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 
 import { Sheet } from "../common";
@@ -8,16 +8,28 @@ import type { Correction } from "./correction";
 import { DeleteEndDialog } from "./DeleteEndDialog";
 import { ShotForm } from "./ShotForm";
 
-type CorrectionOverlayProps = { game: Game; correction: Correction; onClose: () => void };
+type CorrectionOverlayProps = {
+  game: Game;
+  correction: Correction;
+  onChange: (correction: Correction) => void;
+  onClose: () => void;
+};
 
 /** The sheet or dialog of `correction`. It stays open if the write fails. */
-export function CorrectionOverlay({ game, correction, onClose }: CorrectionOverlayProps) {
+export function CorrectionOverlay({ game, correction, onChange, onClose }: CorrectionOverlayProps) {
   const { t } = useTranslation("scoring");
   const { saveCommand } = useGameWriter(game.id);
   const number = correction.type === "addEnd" ? game.ends.length + 1 : correction.end.number;
 
   function saveAndClose(command: GameCommand): void {
     saveCommand(command, onClose);
+  }
+
+  function deleteShot(end: End, shotId: string): void {
+    // An unscored end of a final game disappears with its last shot, and may be the game's only end.
+    const isLastContent = game.status === "final" && end.scorer === null && end.shots.length === 1;
+    if (isLastContent) onChange({ type: "deleteEnd", end });
+    else saveAndClose({ type: "deleteShot", shotId });
   }
 
   switch (correction.type) {
@@ -59,7 +71,7 @@ export function CorrectionOverlay({ game, correction, onClose }: CorrectionOverl
           <ShotForm
             initialShot={correction.shot}
             onSave={(shot) => saveAndClose({ type: "updateShot", shotId, ...shot })}
-            onDelete={() => saveAndClose({ type: "deleteShot", shotId })}
+            onDelete={() => deleteShot(correction.end, shotId)}
           />
         </Sheet>
       );

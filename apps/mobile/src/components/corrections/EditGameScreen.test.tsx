@@ -2,7 +2,13 @@ import { screen, userEvent, waitFor, within } from "@testing-library/react-nativ
 
 import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
-import { finishAfterOneEnd, selectRadio, startPhoneGame } from "../../testing/scoring";
+import {
+  finishAfterOneEnd,
+  finishPhoneGame,
+  selectRadio,
+  startPhoneGame,
+  tapShot,
+} from "../../testing/scoring";
 
 describe("in a game won 8–4", () => {
   beforeEach(async () => {
@@ -87,4 +93,19 @@ test("deleting a final game's only end deletes the game, after saying so", async
   await pressButton("Delete game");
 
   expect(await screen.findByText("No game in progress.")).toBeOnTheScreen();
+});
+
+test("deleting the only shot of a game with no scored end asks to delete the game", async () => {
+  await renderApp("noGames");
+  await startPhoneGame();
+  await tapShot("Draw, in-turn, good");
+  await screen.findByLabelText("1 stone this end");
+  await finishPhoneGame();
+  await pressButton("Full recap");
+  await pressButton("Edit score");
+  await pressButton(/in-turn/i);
+
+  await pressButton("Delete shot");
+
+  expect(await screen.findByText("Delete the whole game?")).toBeOnTheScreen();
 });

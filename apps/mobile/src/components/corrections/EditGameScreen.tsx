@@ -4,14 +4,14 @@ import { useTranslation } from "@shotstone/i18n";
 import type { StackScreenProps } from "../../navigation/routes";
 import { useGame } from "../../queries/gameQueries";
 import { Screen, StackHeader, Text } from "../common";
-import { GameLoader } from "../game";
+import { formatScore, GameLoader } from "../game";
 import { GameEditor } from "./GameEditor";
 
 /** Keeps the effect of a correction in view while the scoreboard is scrolled away. */
 function HeaderScore({ score }: Pick<Game, "score">) {
   return (
     <Text size={19} weight="bold" maxFontSizeMultiplier={1.3} className="px-3">
-      {`${score.us}–${score.them}`}
+      {formatScore(score.us, score.them)}
     </Text>
   );
 }

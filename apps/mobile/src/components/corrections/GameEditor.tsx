@@ -1,4 +1,4 @@
-import type { Game, GameSetup } from "@shotstone/domain";
+import { type Game, type GameSetup, isScoredOnOtherDevice } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
 import Plus from "lucide-react-native/icons/plus";
 import Watch from "lucide-react-native/icons/watch";
@@ -27,7 +27,7 @@ export function GameEditor({ game }: { game: Game }) {
     saveCommand({ type: "updateGameSetup", ...changes });
   }
 
-  if (isLive && game.scoringDeviceId !== deviceId) {
+  if (isScoredOnOtherDevice(game, { deviceId })) {
     return (
       <EmptyState icon={Watch} title={t("edit.lockedTitle")} message={t("edit.lockedMessage")} />
     );
@@ -86,6 +86,7 @@ export function GameEditor({ game }: { game: Game }) {
         <CorrectionOverlay
           game={game}
           correction={correction}
+          onChange={setCorrection}
           onClose={() => setCorrection(null)}
         />
       )}

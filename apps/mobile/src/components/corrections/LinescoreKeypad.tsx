@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { Button, DoubleTapGuard, Text } from "../common";
 import { ChoiceButton } from "../scoring/ChoiceButton";
-import { listPointRows } from "../scoring/useEndScoreEntry";
+import { listPointRows } from "../scoring/listPointRows";
 
 type LinescoreKeypadProps = {
   gameFormat: GameFormat;

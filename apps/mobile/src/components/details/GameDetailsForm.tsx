@@ -1,36 +1,24 @@
-import { type Game, type GameDetailsDraft, gameDetailsSchema } from "@shotstone/domain";
+import type { Game, GameDetailsDraft } from "@shotstone/domain";
 import { useTranslation } from "@shotstone/i18n";
-import { useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider } from "react-hook-form";
 
-import { useSaveDetailsDraft } from "../../queries/gameDetailsQueries";
-import { createFormResolver, FormScreen, SectionHeader } from "../common";
+import { FormScreen, SectionHeader } from "../common";
 import { DetailsTextField } from "./DetailsTextField";
 import { GameHeading } from "./GameHeading";
 import { LeagueField } from "./LeagueField";
 import { NameField } from "./NameField";
 import { PositionField } from "./PositionField";
 import { SeasonField } from "./SeasonField";
+import { useGameDetailsForm } from "./useGameDetailsForm";
 
 type GameDetailsFormProps = { game: Game; initialDraft: GameDetailsDraft };
 
 export function GameDetailsForm({ game, initialDraft }: GameDetailsFormProps) {
   const { t } = useTranslation("details");
-  // A sync reloads initialDraft. Edits are measured against the draft that the user was shown.
-  const [draft] = useState(initialDraft);
-  const saveDetails = useSaveDetailsDraft(game.id, draft);
-  const form = useForm({
-    defaultValues: draft.values,
-    resolver: createFormResolver(gameDetailsSchema),
-    mode: "onChange",
-  });
+  const { form, saveDetails } = useGameDetailsForm(game.id, initialDraft);
 
   return (
-    <FormScreen
-      title={t("title")}
-      form={form}
-      onSubmit={(details) => saveDetails.mutateAsync(details)}
-    >
+    <FormScreen title={t("title")} form={form} onSubmit={saveDetails}>
       <GameHeading game={game} />
       <FormProvider {...form}>
         <NameField name="opponent" nextField="event" />

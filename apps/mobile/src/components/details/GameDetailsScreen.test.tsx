@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { enterText } from "../../testing/enterText";
 import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
 import { runWatchCommand } from "../../testing/runWatchCommand";
@@ -17,8 +18,6 @@ async function saveAndOpenRecap() {
   await pressButton("Save");
   await pressButton("Full recap");
 }
-
-const enterText = (label, text) => userEvent.paste(screen.getByLabelText(label), text);
 
 test("a chosen position is saved", async () => {
   await renderEmptyForm();
@@ -66,6 +65,23 @@ test("a season created in the form is selected", async () => {
   await pressButton("Create season");
 
   expect(await screen.findByLabelText("Season: 2026–27")).toBeOnTheScreen();
+});
+
+test("No season is saved after the form has created a season for the game's date", async () => {
+  await renderEmptyForm();
+  await enterText("Opponent", "Team Roy");
+  await saveAndOpenRecap();
+  await userEvent.press(await screen.findByLabelText("Edit details"));
+  await pressButton("New season");
+  await pressButton("Create season");
+  await screen.findByLabelText("Season: 2026–27");
+  await selectOption("Season", "No season");
+  await enterText("Notes", "Practice game");
+
+  await pressButton("Save");
+
+  await screen.findByText("Practice game");
+  expect(screen.queryByText("2026–27")).toBeNull();
 });
 
 test("a league is not created without a name", async () => {

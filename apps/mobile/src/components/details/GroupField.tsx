@@ -21,6 +21,12 @@ export function GroupField({ type, options, renderNewGroupSheet }: GroupFieldPro
   const { field } = useController<GameDetails>({ name: `${type}Id` });
   const [isCreating, setIsCreating] = useState(false);
 
+  function selectGroup(id: string | null): void {
+    field.onChange(id);
+    // Marks the field as touched.
+    field.onBlur();
+  }
+
   return (
     <>
       <SelectField
@@ -32,10 +38,10 @@ export function GroupField({ type, options, renderNewGroupSheet }: GroupFieldPro
         trailing={
           <NewGroupButton type={type} onPress={() => setIsCreating(true)} className="pr-4" />
         }
-        onChange={field.onChange}
+        onChange={selectGroup}
       />
       {isCreating &&
-        renderNewGroupSheet({ onCreated: field.onChange, onClose: () => setIsCreating(false) })}
+        renderNewGroupSheet({ onCreated: selectGroup, onClose: () => setIsCreating(false) })}
     </>
   );
 }

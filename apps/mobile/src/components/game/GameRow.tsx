@@ -1,9 +1,9 @@
-import { calculateShooting, type GameSummary } from "@shotstone/domain";
+import { calculateShooting, type GameSummary, hasStartTime } from "@shotstone/domain";
 import { useFormatters, useTranslation } from "@shotstone/i18n";
 import { Pressable, type PressableProps, View } from "react-native";
 
 import { joinLabels, Text } from "../common";
-import { hasStartTime } from "./hasStartTime";
+import { formatScore } from "./formatScore";
 import { ResultBadge } from "./ResultBadge";
 
 type GameRowProps = Omit<PressableProps, "children" | "className"> & {
@@ -24,12 +24,13 @@ export function GameRow({ game, leagueName, isSelected = false, ...pressableProp
   const result = game.status === "live" ? "live" : game.result;
   const weekday = capitalizeFirstLetter(formatWeekday(startedAt));
   const title =
-    game.opponent ?? (hasStartTime(game) ? `${weekday}, ${formatTime(startedAt)}` : weekday);
+    game.opponent ??
+    (hasStartTime(game, game.finishedAt) ? `${weekday}, ${formatTime(startedAt)}` : weekday);
   const subtitle = joinLabels([
     formatShortDate(startedAt),
     game.event ?? leagueName ?? (game.gameFormat === "doubles" && t("gameFormat.doubles")),
   ]);
-  const score = `${game.pointsFor}–${game.pointsAgainst}`;
+  const score = formatScore(game.pointsFor, game.pointsAgainst);
   const { percent } = calculateShooting(game);
   const shooting = percent === null ? null : formatPercent(percent);
   const spokenParts = [title, `${t(`result.${result}`)} ${score}`, subtitle, shooting];

@@ -19,7 +19,7 @@ function describePoint(
   t: TFunction<"game">,
   { endNumber, scoreDifference }: MomentumPoint,
 ): string {
-  if (scoreDifference === 0) return t("momentum.level", { number: endNumber });
+  if (scoreDifference === 0) return t("momentum.tied", { number: endNumber });
   return t(scoreDifference > 0 ? "momentum.ahead" : "momentum.behind", {
     number: endNumber,
     points: Math.abs(scoreDifference),

@@ -29,7 +29,7 @@ export function MomentumPlot({ points, zeroY, width, height, scale = 1 }: Moment
   const linePath = line()(coordinates) ?? "";
   const areaPath = area().y0(zeroY)(coordinates) ?? "";
   // Consecutive tied ends lie on the boundary of both clips, so they get a neutral line.
-  const levelPath = line().defined(([, y]) => y === zeroY)(coordinates) ?? "";
+  const tiedPath = line().defined(([, y]) => y === zeroY)(coordinates) ?? "";
 
   return (
     <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
@@ -54,7 +54,7 @@ export function MomentumPlot({ points, zeroY, width, height, scale = 1 }: Moment
           />
         </G>
       ))}
-      <Path d={levelPath} fill="none" stroke={colors.textMuted} strokeWidth={3} />
+      <Path d={tiedPath} fill="none" stroke={colors.textMuted} strokeWidth={3} />
       {points.slice(1).map(({ endNumber, scoreDifference, x, y }) => (
         <Circle
           key={endNumber}

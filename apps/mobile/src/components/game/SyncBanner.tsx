@@ -4,6 +4,7 @@ import { useFormatters, useTranslation } from "@shotstone/i18n";
 import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 
+import { useDevice } from "../../device/DeviceProvider";
 import { useSyncValue } from "../../device/useSyncState";
 import { useServices } from "../../services/ServicesContext";
 import { Banner } from "../common";
@@ -39,18 +40,24 @@ function OfflineBanner() {
 export function SyncBanner() {
   const { t } = useTranslation("game");
   const navigation = useNavigation();
+  const { syncService } = useDevice();
   const cause = useSyncValue("cause");
+  const isEnabled = useSyncValue("enabled");
 
   if (cause === null) return null;
   if (cause === "offline") return <OfflineBanner />;
+
+  const settingsAction = {
+    label: t("sync.openSettings"),
+    onPress: () => navigation.navigate("Tabs", { screen: "Settings" }, { pop: true }),
+  };
+  // Sync has turned itself off. Accepting that must not require turning it on again.
+  const dismissAction = { label: t("sync.dismiss"), onPress: syncService.disable };
   return (
     <Banner
       icon={CloudAlert}
       message={t(MESSAGE_KEYS[cause])}
-      action={{
-        label: t("sync.openSettings"),
-        onPress: () => navigation.navigate("Tabs", { screen: "Settings" }, { pop: true }),
-      }}
+      action={isEnabled ? settingsAction : dismissAction}
     />
   );
 }

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { openTab } from "../../testing/openTab";
 import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
 import { selectOption } from "../../testing/selectOption";
 
 async function renderGames(scenario) {
   const environment = await renderApp(scenario);
-  await userEvent.press(screen.getByRole("tab", { name: "Games" }));
+  await openTab("Games");
   return environment;
 }
 
@@ -78,7 +79,7 @@ test("the club chip offers the clubs of earlier games", async () => {
 test("a season stops filtering once it is deleted", async () => {
   await renderGames("threeGames");
   await selectOption("Season", "2026–27");
-  await userEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  await openTab("Settings");
 
   for (const name of [/Seasons & leagues/, "Edit 2026–27", "Delete season", "Delete"]) {
     await pressButton(name);

@@ -3,11 +3,11 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { renderApp } from "../../testing/renderApp";
 import { runWatchCommand } from "../../testing/runWatchCommand";
 
-const pressButton = async (name) => userEvent.press(await screen.findByLabelText(name));
+const pressLabelledControl = async (name) => userEvent.press(await screen.findByLabelText(name));
 
 async function renderRecap(scenario) {
   const environment = await renderApp(scenario);
-  await pressButton("Full recap");
+  await pressLabelledControl("Full recap");
   await screen.findByText("Stones by end");
   return environment;
 }
@@ -60,9 +60,9 @@ test("a game deleted on another device says so", async () => {
 
 test("a confirmed delete returns to Tonight without the game", async () => {
   await renderRecap("singleGame");
-  await pressButton("Delete game");
+  await pressLabelledControl("Delete game");
 
-  await pressButton("Delete");
+  await pressLabelledControl("Delete");
 
   expect(await screen.findByText("No game in progress.")).toBeOnTheScreen();
 });
@@ -71,9 +71,9 @@ test("a delete that cannot be written is reported in a toast", async () => {
   const { phone } = await renderRecap("singleGame");
   const database = await phone.openDatabase();
   await database.queryRows("PRAGMA query_only = ON");
-  await pressButton("Delete game");
+  await pressLabelledControl("Delete game");
 
-  await pressButton("Delete");
+  await pressLabelledControl("Delete");
 
   const [toast] = await screen.findAllByText(/couldn’t be saved, so nothing changed/);
   expect(toast).toBeOnTheScreen();

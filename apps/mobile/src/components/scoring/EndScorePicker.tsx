@@ -4,7 +4,8 @@ import { View } from "react-native";
 
 import { Button, FieldLabel } from "../common";
 import { ChoiceButton } from "./ChoiceButton";
-import { listPointRows, useEndScoreEntry } from "./useEndScoreEntry";
+import { listPointRows } from "./listPointRows";
+import { useEndScoreEntry } from "./useEndScoreEntry";
 
 type EndScorePickerProps = {
   gameFormat: GameFormat;

@@ -1,10 +1,4 @@
-import {
-  type EndScore,
-  type GameFormat,
-  MAX_END_POINTS,
-  type Scorer,
-  type Side,
-} from "@shotstone/domain";
+import type { EndScore, Scorer, Side } from "@shotstone/domain";
 import { useState } from "react";
 
 type EndScoreEntry = {
@@ -16,12 +10,6 @@ type EndScoreEntry = {
   saveBlank(): void;
   saveScore(): void;
 };
-
-/** Returns the counts that an end can be worth, as the two rows of a picker. */
-export function listPointRows(gameFormat: GameFormat): number[][] {
-  const counts = Array.from({ length: MAX_END_POINTS[gameFormat] }, (_, index) => index + 1);
-  return [counts.slice(0, counts.length / 2), counts.slice(counts.length / 2)];
-}
 
 /** Who scored, and how many. A blank saves at once; a score needs both answers. */
 export function useEndScoreEntry(

@@ -49,14 +49,22 @@ function tapCallAndTurn(scoring) {
 }
 
 describe("the third tap", () => {
-  test("confirms the shot with its number in the game and a haptic", async () => {
+  test("confirms the shot with its number in the game", async () => {
     const { scoring } = await renderScoring({ shotCount: 2 });
     tapCallAndTurn(scoring);
 
     act(() => scoring.current.shotEntry.selectResult("fair"));
 
     expect(await screen.findByText("Shot 3")).toBeOnTheScreen();
-    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("fires one haptic", async () => {
+    const { scoring } = await renderScoring();
+    tapCallAndTurn(scoring);
+
+    act(() => scoring.current.shotEntry.selectResult("fair"));
+
+    await waitFor(() => expect(impactAsync).toHaveBeenCalledTimes(1));
   });
 
   test("logs one shot when it is repeated", async () => {

@@ -66,7 +66,12 @@ export function useScoring(game: Game, hasHaptics = true): Scoring {
     ...promptState,
     shotEntry,
     stoneWarning: stoneCount > STONES_PER_END ? t("stoneCount", { count: stoneCount }) : null,
-    controlsKey: [isSaving, promptState.prompt, shotEntry.draft.step === "result"].join(),
+    controlsKey: [
+      isSaving,
+      promptState.prompt,
+      shotEntry.draft.step === "result",
+      shotEntry.undoneTapCount,
+    ].join(),
     isSaving,
     canUndo: hasDraft || undoTarget !== null,
     // In the middle of a shot, the last action is a tap and not the previous shot.

@@ -16,6 +16,7 @@ export type ShotEntry = {
   selectResult(result: ShotResult): void;
   /** Returns to the previous step. */
   undoTap(): void;
+  undoneTapCount: number;
   clearDraft(): void;
 };
 
@@ -24,6 +25,7 @@ const EMPTY_DRAFT: ShotDraft = { step: "call" };
 /** The three taps. The draft is kept until `saveShot` calls back, so a failed write loses no tap. */
 export function useShotEntry(saveShot: (shot: ShotInput, onSaved: () => void) => void): ShotEntry {
   const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [undoneTapCount, setUndoneTapCount] = useState(0);
 
   // Otherwise a stray tap would become the call of the next stone.
   useEffect(() => {
@@ -51,7 +53,8 @@ export function useShotEntry(saveShot: (shot: ShotInput, onSaved: () => void) =>
 
   function undoTap(): void {
     setDraft(draft.step === "result" ? { step: "turn", call: draft.call } : EMPTY_DRAFT);
+    setUndoneTapCount(undoneTapCount + 1);
   }
 
-  return { draft, selectCall, selectTurn, selectResult, clearDraft, undoTap };
+  return { draft, selectCall, selectTurn, selectResult, clearDraft, undoTap, undoneTapCount };
 }

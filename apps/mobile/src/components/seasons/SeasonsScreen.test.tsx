@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { enterText } from "../../testing/enterText";
 import { pressButton } from "../../testing/pressButton";
 import { renderSettings } from "../../testing/renderSettings";
 import { selectOption } from "../../testing/selectOption";
@@ -13,8 +14,6 @@ async function renderSeasons(scenario) {
   await renderSettings(scenario, { DatePicker: TextDatePicker });
   await pressButton(/Seasons & leagues/);
 }
-
-const enterName = (name) => userEvent.paste(screen.getByLabelText("Name"), name);
 
 async function pickDate(label, date) {
   await pressButton(new RegExp(`^${label}: `));
@@ -50,7 +49,7 @@ describe("a new season", () => {
   });
 
   test("needs a name", async () => {
-    await enterName(" ");
+    await enterText("Name", " ");
 
     await pressButton("Save");
 
@@ -70,7 +69,7 @@ describe("a new season", () => {
 test("a league can belong to one season", async () => {
   await renderSeasons("threeGames");
   await pressButton("New league");
-  await enterName("Tuesday Mixed");
+  await enterText("Name", "Tuesday Mixed");
   await selectOption("Season", "2026–27");
 
   await pressButton("Save");
@@ -87,7 +86,7 @@ describe("an existing season", () => {
   });
 
   test("keeps its games when it is renamed", async () => {
-    await enterName("Winter");
+    await enterText("Name", "Winter");
 
     await pressButton("Save");
 
@@ -101,7 +100,7 @@ describe("an existing season", () => {
   });
 
   test("is deleted without a question about unsaved edits", async () => {
-    await enterName("Winter");
+    await enterText("Name", "Winter");
     await pressButton("Delete season");
 
     await pressButton("Delete");

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
+import { openTab } from "../../testing/openTab";
 import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
 
@@ -17,7 +18,7 @@ async function openGameShare() {
 }
 
 async function openCardShare() {
-  fireEvent.press(screen.getByRole("tab", { name: "Card" }));
+  await openTab("Card");
   await pressButton("Share your card");
   await findPreview();
 }

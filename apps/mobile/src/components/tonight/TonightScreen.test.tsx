@@ -61,10 +61,10 @@ test("Not now closes the 12-hour prompt", async () => {
 });
 
 test("a first sync says that it is looking for games", async () => {
-  const { cloud } = await renderApp("firstLaunch");
+  const { phone } = await renderApp("firstLaunch");
   await pressButton("Not now");
   await screen.findByText("No game in progress.");
-  cloud.setConditions({ delayMs: 500 });
+  jest.spyOn(phone.cloudStore, "requestAuthorization").mockReturnValue(new Promise(() => {}));
 
   await pressButton("Turn on sync");
 

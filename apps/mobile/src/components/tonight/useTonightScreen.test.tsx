@@ -1,10 +1,11 @@
 import { createTestEnvironment } from "@shotstone/dev/environment/createTestEnvironment";
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { DeviceProvider } from "../../device/DeviceProvider";
 import { openDevice } from "../../device/openDevice";
 import { RootNavigator } from "../../navigation/RootNavigator";
 import { ServicesContext } from "../../services/ServicesContext";
+import { openTab } from "../../testing/openTab";
 import { renderComponent } from "../../testing/renderComponent";
 
 /** Returns a spy on the real sync service's `setPollInterval`. */
@@ -29,13 +30,13 @@ test.each([
 ])("the %s scenario polls every %i ms", async (scenario, expectedIntervalMs) => {
   const setPollInterval = await renderTonight(scenario);
 
-  expect(setPollInterval).toHaveBeenLastCalledWith(expectedIntervalMs);
+  await waitFor(() => expect(setPollInterval).toHaveBeenLastCalledWith(expectedIntervalMs));
 });
 
 test("opening another tab stops the polling", async () => {
   const setPollInterval = await renderTonight("noGames");
 
-  await userEvent.press(screen.getByRole("tab", { name: "Settings" }));
+  await openTab("Settings");
 
   expect(setPollInterval).toHaveBeenLastCalledWith(null);
 });

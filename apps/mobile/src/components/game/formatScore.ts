@@ -1,0 +1,3 @@
+export function formatScore(pointsFor: number, pointsAgainst: number): string {
+  return `${pointsFor}–${pointsAgainst}`;
+}
