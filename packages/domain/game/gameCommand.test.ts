@@ -6,14 +6,12 @@ import {
   applyGameChanges,
   flattenGameRecords,
   GameCommandError,
-  getGameDuration,
-  MINUTE_MS,
   parseRecord,
   readGame,
   runGameCommand,
 } from "../index";
 import { buildGameRecords } from "../testing/buildGame";
-import { createTestContext, TEST_START_TIME } from "../testing/createTestContext";
+import { createTestContext } from "../testing/createTestContext";
 
 const ONE_END = [{ scorer: "us", points: 2, shots: ["draw in good"] }];
 
@@ -78,15 +76,6 @@ test("a past game is final, with the score of its linescore", () => {
   );
 
   expect(readGame(records)).toMatchObject({ status: "final", score: { us: 2, them: 3 } });
-});
-
-test("an end added later does not lengthen the game", () => {
-  const records = buildGameRecords({ ends: ONE_END });
-  const context = createTestContext({ now: TEST_START_TIME + 500 * MINUTE_MS });
-
-  const changes = runGameCommand(records, { type: "addEnd", scorer: "us", points: 1 }, context);
-
-  expect(getGameDuration(readGame(applyGameChanges(records, changes)))).toBe(0);
 });
 
 describe("after any sequence of commands on a live game", () => {

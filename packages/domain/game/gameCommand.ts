@@ -12,7 +12,7 @@ import type { GameSetup } from "./gameRecord";
 import type { GameRecords } from "./gameRecords";
 import { undoLastAction } from "./undoLastAction";
 
-/** Every change to an existing game. The watches implement all but the last two. */
+/** Every change to an existing game. The watches implement all but the last three. */
 export type GameCommand =
   | ({ type: "logShot" } & ShotInput)
   | ({ type: "scoreEnd"; endId: string | null } & EndScore)
@@ -21,10 +21,10 @@ export type GameCommand =
   | ({ type: "addShot"; endId: string } & ShotInput)
   | ({ type: "updateShot"; shotId: string } & ShotInput)
   | { type: "deleteShot"; shotId: string }
-  | ({ type: "addEnd" } & EndScore)
   | ({ type: "updateEnd"; endId: string } & EndScore)
   | { type: "deleteEnd"; endId: string }
   | ({ type: "updateGameSetup" } & Partial<GameSetup>)
+  | ({ type: "addEnd" } & EndScore)
   | { type: "saveGameDetails"; details: Partial<GameDetails> }
   | { type: "deleteGame" };
 

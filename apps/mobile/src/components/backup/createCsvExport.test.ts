@@ -73,6 +73,7 @@ test("a game without details has the season of its date", async () => {
 test("games are listed oldest first", async () => {
   const games = [2, 0, 1].map((hourCount) => ({
     ends: ENDS,
+    durationMs: HOUR_MS / 2,
     context: createTestContext({ now: TEST_START_TIME + hourCount * HOUR_MS }),
   }));
 
