@@ -65,9 +65,21 @@ describe("season by date", () => {
     expect(await countSeasonGames(store, seasonId)).toBe(0);
   });
 
-  test("extending a season takes in the games of the added dates", async () => {
+  test("renaming a season leaves out a game saved with no season", async () => {
     const { store, seasonId } = await createSeason();
-    await saveTestGames(store, [{ start: "2026-09-15T19:00" }]);
+    await saveTestGames(store, [{ details: { seasonId: null } }]);
+
+    await upsertSeason(store, seasonId, { ...SEASON, name: "Winter" });
+
+    expect(await countSeasonGames(store, seasonId)).toBe(0);
+  });
+
+  test.each([
+    ["without details", undefined],
+    ["with details", { opponent: "Berg" }],
+  ])("extending a season takes in a game %s on an added date", async (_description, details) => {
+    const { store, seasonId } = await createSeason();
+    await saveTestGames(store, [{ start: "2026-09-15T19:00", details }]);
 
     await upsertSeason(store, seasonId, { ...SEASON, startDate: "2026-09-01" });
 

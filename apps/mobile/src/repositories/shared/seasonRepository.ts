@@ -16,12 +16,13 @@ import { findRecord, loadGameRecords } from "../store/recordRepository";
 import { saveRecords } from "../store/saveRecords";
 
 /**
- * Assigns the new `season` to the games within its dates that were saved with no season, when it
- * could not be chosen. A game without saved details joins by date and needs no write.
+ * Assigns `season` to the games that were saved with no season, on the dates that it contains and
+ * its `previous` version did not. A game without saved details joins by date and needs no write.
  */
 async function assignSeasonToSavedGames(
   reader: SqlReader,
   season: SeasonRecord,
+  previous: SeasonRecord | null,
   context: CommandContext,
 ): Promise<SyncRecord[]> {
   const rows = await reader.queryRows<{ id: string; startedAt: string }>(
@@ -30,6 +31,7 @@ async function assignSeasonToSavedGames(
   );
   const gameIds = rows
     .filter(({ startedAt }) => containsDate(season, getLocalDate(startedAt)))
+    .filter(({ startedAt }) => !previous || !containsDate(previous, getLocalDate(startedAt)))
     .map(({ id }) => id);
   // With `now` at 0 each version advances by only 1 ms, so another device's unsent edit still wins.
   const epochContext = { ...context, now: 0 };
@@ -53,8 +55,7 @@ export async function upsertSeason(
     async (transaction, context) => {
       const previous = seasonId === null ? null : await findRecord(transaction, "season", seasonId);
       const saved = saveSeason(previous, input, context);
-      if (previous) return [saved];
-      return [saved, ...(await assignSeasonToSavedGames(transaction, saved, context))];
+      return [saved, ...(await assignSeasonToSavedGames(transaction, saved, previous, context))];
     },
   );
   return season.id;
