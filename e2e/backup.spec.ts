@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { exportFile, openFreshInstall, pickBackup, saveBackup } from "./support/backupFiles";
 import { openCard } from "./support/card";
 import { expect, openTab, test } from "./support/test";
+import { waitForStableDom } from "./support/waitForStableDom";
 
 async function restoreBackup(page: Page, content: string): Promise<void> {
   await pickBackup(page, content);
@@ -13,6 +14,8 @@ async function restoreBackup(page: Page, content: string): Promise<void> {
 /** Returns every text and spoken label of the Card tab. */
 async function getCardSnapshot(page: Page): Promise<string> {
   await openCard(page);
+  // The trend is drawn once its width is measured.
+  await waitForStableDom(page);
   return page.getByTestId("app").ariaSnapshot();
 }
 

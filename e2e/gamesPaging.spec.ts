@@ -6,20 +6,19 @@ import { waitForStableDom } from "./support/waitForStableDom";
 
 /** Less than the list's height, so that a step passes no row. */
 const SCROLL_STEP = 1500;
+const MAX_STEP_COUNT = 100;
+const GAME_COUNT = 400;
 
 test.use({ viewport: { width: 390, height: 1900 } });
 
-/** Scrolls until the list stops moving, and returns the number of different games it rendered. */
+/** Scrolls until every game has been rendered, or for MAX_STEP_COUNT steps. Returns the game count. */
 async function countGamesWhileScrolling(page: Page, step: number): Promise<number> {
   const rowTexts = new Set<string>();
-  let hasMoved = true;
-  while (hasMoved) {
+  for (let index = 0; index < MAX_STEP_COUNT && rowTexts.size < GAME_COUNT; index += 1) {
     await waitForStableDom(page);
     for (const text of await getGameRows(page).allTextContents()) rowTexts.add(text);
-    hasMoved = await page.getByTestId("game-list").evaluate((list, deltaY) => {
-      const previousTop = list.scrollTop;
+    await page.getByTestId("game-list").evaluate((list, deltaY) => {
       list.scrollTop += deltaY;
-      return list.scrollTop !== previousTop;
     }, step);
   }
   return rowTexts.size;

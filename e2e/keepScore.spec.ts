@@ -1,12 +1,6 @@
+import { doubleTapButton } from "./support/doubleTapButton";
 import { logShot, pressButton, scoreEnds, startPhoneGame } from "./support/scoring";
 import { expect, test } from "./support/test";
-
-/** Long enough for the first tap's write to commit and for the next controls to appear. */
-const DOUBLE_TAP_DELAY_MS = 60;
-
-function doubleTapButton(page, name) {
-  return page.getByRole("button", { name }).dblclick({ delay: DOUBLE_TAP_DELAY_MS });
-}
 
 test("a whole game is scored on the phone with sync off", async ({ page, openScenario }) => {
   test.slow();

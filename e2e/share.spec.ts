@@ -2,8 +2,10 @@ import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
 
+import { setColorScheme } from "./support/setColorScheme";
 import { downloadSharedImage, getPreview, openCardShare, openGameShare } from "./support/share";
 import { expect, test } from "./support/test";
+import { waitForStableDom } from "./support/waitForStableDom";
 
 const NAME_PATTERN = /Robin|Northern Four|Lakeview|Lindqvist|Championship/;
 
@@ -48,7 +50,8 @@ test("the image is the same on a light phone and a dark tablet", async ({ page, 
   const phoneImage = await readSharedImage(page);
 
   await page.setViewportSize({ width: 1180, height: 820 });
-  await page.emulateMedia({ colorScheme: "dark" });
+  await setColorScheme(page, "dark");
+  await waitForStableDom(page);
 
   expect((await readSharedImage(page)).equals(phoneImage)).toBe(true);
 });

@@ -39,6 +39,7 @@ const NAVIGATIONS: Record<string, (page: Page) => Promise<void>> = {
     await startPhoneGame(page, "Us");
     for (const shot of Array(9).fill("Hit, in-turn, fair")) await logShot(page, shot);
     await page.getByRole("alert").waitFor();
+    await page.getByText("Shot 9").waitFor({ state: "hidden" });
   },
   async idle(page) {
     await playAndPress(page);

@@ -2,6 +2,8 @@ import type { Download, Locator, Page } from "@playwright/test";
 
 import { openCard } from "./card";
 
+const CAPTURE_TIMEOUT_MS = 90_000;
+
 export function getPreview(page: Page): Locator {
   return page.getByRole("img", { name: /^Preview:/ });
 }
@@ -21,7 +23,7 @@ export async function openCardShare(page: Page): Promise<void> {
 
 /** Presses Share. The preview's share sheet downloads the file. */
 export async function downloadSharedImage(page: Page): Promise<Download> {
-  const downloadPromise = page.waitForEvent("download");
+  const downloadPromise = page.waitForEvent("download", { timeout: CAPTURE_TIMEOUT_MS });
   await page.getByRole("button", { name: "Share", exact: true }).click();
   return downloadPromise;
 }

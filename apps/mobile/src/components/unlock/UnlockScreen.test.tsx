@@ -2,7 +2,8 @@ import { createFakeCloud } from "@shotstone/dev/fakeCloudStore";
 import { createFakePurchases } from "@shotstone/dev/fakePurchases";
 import { createSampleHistory } from "@shotstone/dev/sampleData/createSampleHistory";
 import { TEST_START_TIME } from "@shotstone/domain/testing/createTestContext";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import { pressButton } from "../../testing/pressButton";
 import { renderApp } from "../../testing/renderApp";
@@ -74,4 +75,17 @@ test("a restore that fails offline is not reported as a missing purchase", async
   await pressButton("Restore purchase");
 
   expect(await screen.findByText(/Your purchase couldn’t be restored/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Unlock for $9.99", "Shotstone is unlocked. Good curling!"],
+  ["Restore purchase", "Purchase restored. Welcome back!"],
+])("%s announces %j", async (buttonName, expectedMessage) => {
+  await renderLockedApp({ canRestore: true });
+
+  await pressButton(buttonName);
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expectedMessage),
+  );
 });
