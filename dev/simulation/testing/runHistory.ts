@@ -48,13 +48,12 @@ async function endFaults(devices, network) {
   for (const device of [...devices, ...devices]) await syncWithoutFaults(device, network);
 }
 
-/** The one write that no user makes: a scoring device keeps its game live when another closes it. */
+/** The only writes that no user makes: `keepGameLive` copies a live game and its details. */
 async function logGamesKeptLive({ store }, writeLog) {
   const records = await listStoredRecords(store);
-  const ownLiveGames = records.filter(
-    ({ status, deviceId, scoringDeviceId }) => status === "live" && deviceId === scoringDeviceId,
+  writeLog.addCopies(
+    records.filter(({ recordType, status }) => status === "live" || recordType === "gameDetails"),
   );
-  writeLog.addWrites([], ownLiveGames);
 }
 
 /** Plays one history on three devices that share `cloud`, and throws if an invariant fails. */

@@ -18,6 +18,15 @@ export function createWriteLog() {
       }
     },
 
+    /** Adds those of `records` that differ from a user's write only in `updatedAt` and `deviceId`. */
+    addCopies(records) {
+      const contents = [...writtenVersions].map((version) => serializeContent(JSON.parse(version)));
+      for (const record of records) {
+        if (contents.includes(serializeContent(record)))
+          writtenVersions.add(serializeVersion(record));
+      }
+    },
+
     /** A record has several final versions only if devices edited it concurrently. */
     listFinalVersions() {
       return [...writtenVersions]
@@ -30,4 +39,8 @@ export function createWriteLog() {
 /** Validation reorders the keys of a pulled record. */
 function serializeVersion(record) {
   return JSON.stringify(record, Object.keys(record).sort());
+}
+
+function serializeContent(record) {
+  return serializeVersion({ ...record, updatedAt: null, deviceId: null });
 }

@@ -81,5 +81,11 @@ export function deleteEnd(
   const shots = records.shots.filter(
     (shot) => !shot.deleted && ends.some((end) => end.id === shot.endId),
   );
-  return [...ends, ...shots].map((record) => reviseRecord(record, { deleted: true }, context));
+  // An empty record under an added end stays, because its scoring device may have played it offline.
+  const playedEnds = ends.filter(
+    (end) => end.scorer !== null || shots.some((shot) => shot.endId === end.id),
+  );
+  return [...playedEnds, ...shots].map((record) =>
+    reviseRecord(record, { deleted: true }, context),
+  );
 }

@@ -6,13 +6,14 @@ import { type CommandContext, createRecordHeader } from "../record/recordVersion
 import { formatTimestamp } from "../time/timestamp";
 import type { EndRecord } from "./endRecord";
 
-/** Creates the unscored end that follows the game's last one. Numbers of deleted ends are not reused. */
+/** Creates the next unscored end. A deleted end keeps its number if it was scored. */
 export function createNextEnd(records: GameRecords, context: CommandContext): EndRecord {
+  const numberedEnds = records.ends.filter((end) => !end.deleted || end.scorer !== null);
   return {
     ...createRecordHeader(context.createId(), null, context),
     recordType: "end",
     gameId: records.game.id,
-    number: Math.max(0, ...records.ends.map((end) => end.number)) + 1,
+    number: Math.max(0, ...numberedEnds.map((end) => end.number)) + 1,
     scorer: null,
     points: 0,
     hammer: getCurrentHammer(readGame(records)),

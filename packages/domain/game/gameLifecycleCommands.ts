@@ -12,7 +12,7 @@ import { getActivityState, hasRecordedPlay } from "./gameProgress";
 import type { GameRecord, GameSetup } from "./gameRecord";
 import { applyGameChanges, type GameRecords } from "./gameRecords";
 import { readGame } from "./readGame";
-import { isScoredOnOtherDevice, reviseGame } from "./reviseGame";
+import { createGameTombstone, isScoredOnOtherDevice, reviseGame } from "./reviseGame";
 
 export type PastGameInput = GameSetup & { startedAt: string; ends: EndScore[] };
 
@@ -89,7 +89,7 @@ export function finishGame(records: GameRecords, context: CommandContext): SyncR
 export function deleteGame(records: GameRecords, context: CommandContext): SyncRecord[] {
   if (records.game.deleted) return [];
   return [
-    reviseGame(records.game, { deleted: true }, context),
+    createGameTombstone(records.game, context),
     { ...saveGameDetails(records, EMPTY_GAME_DETAILS, context), deleted: true },
   ];
 }

@@ -1,28 +1,39 @@
-import { type CommandContext, createRecordHeader, isNewerVersion } from "../record/recordVersion";
+import {
+  type CommandContext,
+  createRecordHeader,
+  isNewerVersion,
+  reviseRecord,
+} from "../record/recordVersion";
+import type { SyncRecord } from "../record/syncRecord";
 import { getActivityState, hasRecordedPlay } from "./gameProgress";
 import type { GameRecord } from "./gameRecord";
 import type { GameRecords } from "./gameRecords";
-import { readGame } from "./readGame";
+import { type Game, readGame } from "./readGame";
 
-/** A live game on its scoring device. */
-export type OwnLiveGame = { records: GameRecords; hasUnsentPlay: boolean };
+function isDiscardingPlay(pulledGame: GameRecord, game: Game, now: number): boolean {
+  if (!hasRecordedPlay(game)) return false;
+  const isInPlay = getActivityState(game, now) === "active";
+  // `endedAt` is the last activity that the other device had seen when it finished the game.
+  const hasSeenAllPlay = pulledGame.endedAt === game.lastActivityAt;
+  return pulledGame.deleted
+    ? isInPlay || !hasSeenAllPlay
+    : isInPlay && pulledGame.status !== "live";
+}
 
 /**
- * A device that is missing the latest play can close a game that only looks idle. Returns a live
- * version that beats `pulledGame` if that would stop a game in play or delete unsent play.
+ * A device that is missing the latest play can close a game that only looks idle. On the scoring
+ * device of the live game `records`, returns the versions that beat such a `pulledGame`.
  */
 export function keepGameLive(
-  { records, hasUnsentPlay }: OwnLiveGame,
+  records: GameRecords,
   pulledGame: GameRecord,
   context: CommandContext,
-): GameRecord | null {
-  const game = readGame(records);
-  const isClosing = pulledGame.deleted || pulledGame.status !== "live";
-  if (!isClosing || !isNewerVersion(pulledGame, records.game) || !hasRecordedPlay(game))
-    return null;
+): SyncRecord[] {
+  const { game, details } = records;
+  if (!isNewerVersion(pulledGame, game)) return [];
+  if (!isDiscardingPlay(pulledGame, readGame(records), context.now)) return [];
 
-  const isInPlay = getActivityState(game, context.now) === "active";
-  const isDeletingUnsentPlay = pulledGame.deleted && hasUnsentPlay;
-  if (!isInPlay && !isDeletingUnsentPlay) return null;
-  return { ...records.game, ...createRecordHeader(game.id, pulledGame, context) };
+  const liveGame = { ...game, ...createRecordHeader(game.id, pulledGame, context) };
+  const hasDetailsToKeep = pulledGame.deleted && details !== null && !details.deleted;
+  return hasDetailsToKeep ? [reviseRecord(details, {}, context), liveGame] : [liveGame];
 }

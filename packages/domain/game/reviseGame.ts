@@ -20,3 +20,11 @@ export function reviseGame(
   const now = isScoredOnOtherDevice(game, context) ? Date.parse(game.updatedAt) + 1 : context.now;
   return reviseRecord(game, changes, { ...context, now });
 }
+
+/** Also advances by only 1 ms if the game was finished without its scoring device. */
+export function createGameTombstone(game: GameRecord, context: CommandContext): GameRecord {
+  // Only the 1 ms step of `reviseGame` dates a finish before the game's end.
+  const isFinishedByFollower = game.endedAt !== null && game.updatedAt < game.endedAt;
+  const now = isFinishedByFollower ? Date.parse(game.updatedAt) + 1 : context.now;
+  return reviseGame(game, { deleted: true }, { ...context, now });
+}

@@ -41,6 +41,7 @@ export function describeGame(records, now) {
     shotsByEnd: game.ends.map((end) =>
       end.shots.map((shot) => `${shot.call} ${shot.turn} ${shot.result}`),
     ),
+    highestStoredEndNumber: Math.max(0, ...records.ends.map((end) => end.number)),
     gameUpdatedAt: records.game.updatedAt,
     linescore: { us: describeLinescoreRow(game, "us"), them: describeLinescoreRow(game, "them") },
   };

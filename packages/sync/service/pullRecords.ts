@@ -17,18 +17,13 @@ export async function pullRecords(
     const page: PulledPage = await fetchPage(store, cursor, { canRestart });
     // A second restart fails the round, so that a cursor which always expires cannot loop.
     if (page.sinceCursor !== cursor) canRestart = false;
-    // An idle poll writes nothing.
-    if (!isUnchanged(page)) await repository.savePage(page);
+    await repository.savePage(page);
     if (!page.hasMore) return;
 
     cursor = page.cursor;
     downloadedCount += page.records.length;
     onProgress(downloadedCount);
   }
-}
-
-function isUnchanged({ records, rejectedPayloads, sinceCursor, cursor }: PulledPage): boolean {
-  return records.length === 0 && rejectedPayloads.length === 0 && cursor === sinceCursor;
 }
 
 async function fetchPage(

@@ -85,3 +85,17 @@ test("a restore does not revert the deletion of a game that is not in the backup
 
   expect(await getGame(newPhone.store, otherGameId)).toBeNull();
 });
+
+test("after an empty pull, a deletion wins even from a device whose clock is behind", async () => {
+  const { oldPhone, newPhone, gameId, deleteOnOldPhone, restoreOnNewPhone } = await setUpPhones();
+  await oldPhone.service.pushChanges();
+  await newPhone.service.enable();
+  await restoreOnNewPhone();
+  await newPhone.service.pullChanges();
+  oldPhone.store.clock.advanceTime(-24 * HOUR_MS);
+  await deleteOnOldPhone(gameId);
+
+  await newPhone.service.pullChanges();
+
+  expect(await getGame(newPhone.store, gameId)).toBeNull();
+});

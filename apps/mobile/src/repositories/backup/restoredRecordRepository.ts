@@ -23,6 +23,10 @@ export function markRecordsRestored(
   );
 }
 
+export async function hasRestoredMarks(reader: SqlReader): Promise<boolean> {
+  return (await reader.queryRows("SELECT 1 FROM restored_records LIMIT 1")).length > 0;
+}
+
 export function clearRestoredMarks(transaction: Transaction): Promise<void> {
   return transaction.runScript("DELETE FROM restored_records");
 }

@@ -2,7 +2,6 @@ import { type CommandContext, keepGameLive, type SyncRecord } from "@shotstone/d
 
 import type { SqlReader } from "../../db/database";
 import { requireGameRecords } from "../game/gameRepository";
-import { hasQueuedPlay } from "./syncQueueRepository";
 
 /** Applies `keepGameLive` to each of `pulledRecords` that is a live game scored on this device. */
 export async function keepOwnGamesLive(
@@ -21,9 +20,7 @@ export async function keepOwnGamesLive(
     if (pulledGame?.recordType !== "game") continue;
 
     const records = await requireGameRecords(reader, id);
-    const hasUnsentPlay = await hasQueuedPlay(reader, id);
-    const liveVersion = keepGameLive({ records, hasUnsentPlay }, pulledGame, context);
-    if (liveVersion) liveVersions.push(liveVersion);
+    liveVersions.push(...keepGameLive(records, pulledGame, context));
   }
   return liveVersions;
 }

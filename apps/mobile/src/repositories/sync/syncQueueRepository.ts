@@ -12,16 +12,6 @@ export async function listQueueEntries(reader: SqlReader, limit: number): Promis
   return rows.map(({ sequence, payload }) => ({ sequence, record: JSON.parse(payload) }));
 }
 
-/** True if an end or a shot of the game `gameId` is waiting to be uploaded. */
-export async function hasQueuedPlay(reader: SqlReader, gameId: string): Promise<boolean> {
-  const rows = await reader.queryRows(
-    `SELECT 1 FROM records JOIN sync_queue ON record_id = records.id
-     WHERE game_id = ? AND record_type IN ('end', 'shot') LIMIT 1`,
-    [gameId],
-  );
-  return rows.length > 0;
-}
-
 /** Starts a full listing by assuming that the cloud lacks every local record. */
 export function markAllRecordsUnlisted(transaction: Transaction): Promise<void> {
   return transaction.runScript("INSERT OR IGNORE INTO unlisted_records SELECT id FROM records");

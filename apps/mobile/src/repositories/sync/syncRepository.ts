@@ -9,6 +9,7 @@ import {
 import type { SqlReader, SqlValue, Transaction } from "../../db/database";
 import {
   clearRestoredMarks,
+  hasRestoredMarks,
   revertDeletionsBeforeRestore,
 } from "../backup/restoredRecordRepository";
 import { createCommandContext, type LocalStore } from "../store/localStore";
@@ -89,7 +90,14 @@ async function createOverridingRecords(
   ];
 }
 
+function isUnchanged({ records, rejectedPayloads, sinceCursor, cursor }: PulledPage): boolean {
+  return records.length === 0 && rejectedPayloads.length === 0 && cursor === sinceCursor;
+}
+
 async function savePage(store: LocalStore, page: PulledPage): Promise<void> {
+  // An idle poll writes nothing.
+  if (isUnchanged(page) && !(await hasRestoredMarks(store.database))) return;
+
   const changes = await store.database.runTransaction(async (transaction) => {
     if (page.sinceCursor === null) {
       await markAllRecordsUnlisted(transaction);
