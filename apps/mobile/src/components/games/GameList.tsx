@@ -1,17 +1,15 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 import { RefreshControl } from "react-native";
 
 import { useDevice } from "../../device/DeviceProvider";
-import { useSeasonsAndLeagues } from "../../queries/gameGroupQueries";
 import { useRefreshControl } from "../common";
 import { DeleteGameDialog } from "../game";
 import type { GameListItem } from "./buildGameListItems";
-import { GameListRow } from "./GameListRow";
-import { MonthHeader } from "./MonthHeader";
 import type { GameListState } from "./useGameList";
 import type { GameSelection } from "./useGameSelection";
+import { useRenderGameListItem } from "./useRenderGameListItem";
 
 /** The distance from either end, in viewport heights, at which the adjacent page is loaded. */
 const LOAD_THRESHOLD = 1;
@@ -28,28 +26,14 @@ type GameListProps = {
 export function GameList({ list, selection, header, fallback }: GameListProps) {
   const { syncService } = useDevice();
   const refreshControlProps = useRefreshControl(syncService.pullChanges);
-  const leagues = useSeasonsAndLeagues().data?.leagues;
   const [deletingGameId, setDeletingGameId] = useState<string | null>(null);
+  const renderItem = useRenderGameListItem(selection, deletingGameId, setDeletingGameId);
   const listRef = useRef<FlashListRef<GameListItem>>(null);
 
   useScrollToTop(listRef);
   useEffect(() => {
     if (list.isFilterChanging) listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [list.isFilterChanging]);
-
-  function renderItem({ item }: ListRenderItemInfo<GameListItem>): ReactElement {
-    if (item.type === "month") return <MonthHeader month={item.month} results={item.results} />;
-    return (
-      <GameListRow
-        item={item}
-        leagueName={leagues?.find(({ id }) => id === item.game.leagueId)?.name}
-        isSelected={item.game.id === selection.selectedGameId}
-        isDeleting={item.game.id === deletingGameId}
-        onOpen={selection.openGame}
-        onDelete={setDeletingGameId}
-      />
-    );
-  }
 
   return (
     <>
